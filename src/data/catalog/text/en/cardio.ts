@@ -1,0 +1,30 @@
+import type { CategoryText } from '../catalogText';
+
+export const CARDIO_TEXT: CategoryText<'cardio'> = {
+  names: {
+    'jumping-jacks': 'Jumping jacks',
+    burpees: 'Burpees',
+    'jump-rope': 'Jump rope',
+    'mountain-climbers': 'Mountain climbers',
+    'high-knees': 'High knees',
+    cycling: 'Cycling',
+    'stationary-bike': 'Stationary bike',
+    'stair-climbing': 'Stair climbing',
+    swimming: 'Swimming',
+    'butt-kicks': 'Butt kicks',
+    'rowing-machine': 'Rowing machine',
+    elliptical: 'Elliptical',
+    shadowboxing: 'Shadowboxing',
+    'marching-in-place': 'Marching in place',
+    dancing: 'Dancing',
+    'skater-jumps': 'Skater jumps',
+    'box-jumps': 'Box jumps',
+    'plank-jacks': 'Plank jacks',
+    inchworms: 'Inchworms',
+    'bear-crawl': 'Bear crawl',
+    'tuck-jumps': 'Tuck jumps',
+    'front-kicks': 'Front kicks',
+    'broad-jumps': 'Broad jumps',
+    'battle-ropes': 'Battle ropes',
+  },
+};

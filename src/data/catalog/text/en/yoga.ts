@@ -1,0 +1,33 @@
+import type { CategoryText } from '../catalogText';
+
+export const YOGA_TEXT: CategoryText<'yoga'> = {
+  names: {
+    'sun-salutation': 'Sun salutation',
+    'downward-dog': 'Downward dog',
+    'childs-pose': 'Child’s pose',
+    'cat-cow': 'Cat-cow',
+    'cobra-pose': 'Cobra pose',
+    'warrior-1': 'Warrior I',
+    'warrior-2': 'Warrior II',
+    'tree-pose': 'Tree pose',
+    'triangle-pose': 'Triangle pose',
+    'standing-forward-fold': 'Standing forward fold',
+    'low-lunge': 'Low lunge',
+    'pigeon-pose': 'Pigeon pose',
+    'chair-pose': 'Chair pose',
+    'bridge-pose': 'Bridge pose',
+    'seated-forward-fold': 'Seated forward fold',
+    'butterfly-pose': 'Butterfly pose',
+    'boat-pose': 'Boat pose',
+    'upward-dog': 'Upward dog',
+    'warrior-3': 'Warrior III',
+    'extended-side-angle': 'Extended side angle',
+    'supine-twist': 'Supine twist',
+    'happy-baby': 'Happy baby',
+    'camel-pose': 'Camel pose',
+    'bow-pose': 'Bow pose',
+    'legs-up-the-wall': 'Legs up the wall',
+    'easy-pose': 'Easy pose',
+    'corpse-pose': 'Savasana',
+  },
+};

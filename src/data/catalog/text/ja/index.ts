@@ -1,0 +1,1 @@
+export { CATALOG_TEXT } from '../en';
