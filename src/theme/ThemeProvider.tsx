@@ -1,0 +1,25 @@
+import { createContext, type ReactElement, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { darkTheme, lightTheme } from './themes';
+
+export type ThemePreference = 'system' | 'light' | 'dark';
+
+export const ThemeContext = createContext(darkTheme);
+
+interface ThemeProviderProps {
+  preference: ThemePreference;
+  children: ReactNode;
+}
+
+export function ThemeProvider({
+  preference,
+  children,
+}: ThemeProviderProps): ReactElement {
+  const systemColorScheme = useColorScheme();
+  const colorScheme = preference === 'system' ? systemColorScheme : preference;
+  return (
+    <ThemeContext value={colorScheme === 'light' ? lightTheme : darkTheme}>
+      {children}
+    </ThemeContext>
+  );
+}
