@@ -2,7 +2,7 @@ import type { ExerciseCategory } from '../../domain/exercise';
 import type { Language } from '../../domain/language';
 import { findBuiltInExercise, type BuiltInExercise } from './builtInExercises';
 import type { Equipment, Muscle } from './exerciseDefinition';
-import type { CatalogText, CategoryText } from './text/catalogText';
+import type { CatalogText, CategoryText, HowTo } from './text/catalogText';
 import { CATALOG_TEXT as ENGLISH_TEXT } from './text/en';
 import { CATALOG_TEXT as SPANISH_TEXT } from './text/es';
 import { CATALOG_TEXT as FRENCH_TEXT } from './text/fr';
@@ -38,6 +38,12 @@ function getCategoryText<Category extends ExerciseCategory>(
 export function getBuiltInName(exerciseId: string, language: Language): string {
   const { id, category } = getBuiltInExercise(exerciseId);
   return getCategoryText(category, language).names[id];
+}
+
+/** @throws RangeError if `exerciseId` is not the id of a built-in exercise. */
+export function getHowTo(exerciseId: string, language: Language): HowTo {
+  const { id, category } = getBuiltInExercise(exerciseId);
+  return getCategoryText(category, language).createHowTos()[id];
 }
 
 export function getMuscleName(muscle: Muscle, language: Language): string {

@@ -2,8 +2,17 @@ import type { ExerciseCategory } from '../../../domain/exercise';
 import type { BuiltInExerciseId } from '../builtInExercises';
 import type { Equipment, Muscle } from '../exerciseDefinition';
 
+export interface HowTo {
+  /** Three to five instructions, in order. */
+  steps: readonly string[];
+  /** Two or three notes on form, safety and how to count. */
+  keyPoints: readonly string[];
+}
+
 export interface CategoryText<Category extends ExerciseCategory> {
   names: Record<BuiltInExerciseId<Category>, string>;
+  /** A function, so that how-to text is not allocated until one is opened. */
+  createHowTos: () => Record<BuiltInExerciseId<Category>, HowTo>;
 }
 
 /** All catalog text of one language. */
