@@ -73,7 +73,7 @@ export function renderDuck(): Signal {
   const voice = renderTone({
     duration,
     frequency: time => 270 + 500 * time - 5500 * time ** 2,
-    envelope: createSustainEnvelope(0.005, 0.07, duration),
+    envelope: createSustainEnvelope(0.001, 0.07, duration),
     harmonics: createSawtoothHarmonics(20),
   });
   return mixTracks([

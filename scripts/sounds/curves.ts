@@ -1,8 +1,11 @@
 import type { Curve } from './signal';
 
+// Bound once: a global lookup per sample is slow inside a Jest sandbox.
+const { cos, exp, min, PI } = Math;
+
 /** A raised cosine from 0 at `time` 0 to 1 at `rampTime` and after. */
 function getRampGain(time: number, rampTime: number): number {
-  return 0.5 - 0.5 * Math.cos(Math.PI * Math.min(time / rampTime, 1));
+  return 0.5 - 0.5 * cos(PI * min(time / rampTime, 1));
 }
 
 /** `decayTime` is the time constant: the gain falls by 8.7 dB in that time. */
@@ -10,7 +13,7 @@ export function createDecayEnvelope(
   attackTime: number,
   decayTime: number,
 ): Curve {
-  return time => getRampGain(time, attackTime) * Math.exp(-time / decayTime);
+  return time => getRampGain(time, attackTime) * exp(-time / decayTime);
 }
 
 /** The release ends at `duration`. */
@@ -31,5 +34,5 @@ export function createGlide(
 ): Curve {
   return time =>
     endFrequency +
-    (startFrequency - endFrequency) * Math.exp(-time / glideTime);
+    (startFrequency - endFrequency) * exp(-time / glideTime);
 }

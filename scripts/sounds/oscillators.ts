@@ -9,6 +9,8 @@ import {
   type Signal,
 } from './signal';
 
+const { PI, sin } = Math;
+
 const FADE_IN_TIME = 0.0003;
 const FADE_OUT_RATIO = 0.25;
 
@@ -51,9 +53,9 @@ export function renderTone({
 }: ToneOptions): Signal {
   let phase = 0;
   const tone = renderSignal(duration, time => {
-    phase += (2 * Math.PI * frequency(time)) / SAMPLE_RATE;
+    phase += (2 * PI * frequency(time)) / SAMPLE_RATE;
     return harmonics.reduce(
-      (sum, gain, index) => sum + gain * Math.sin(phase * (index + 1)),
+      (sum, gain, index) => sum + gain * sin(phase * (index + 1)),
       0,
     );
   });
