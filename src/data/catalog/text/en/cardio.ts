@@ -86,7 +86,7 @@ export const CARDIO_TEXT: CategoryText<'cardio'> = {
     },
     cycling: {
       steps: [
-        'Set the saddle so your knee stays slightly bent at the bottom.',
+        'Set the saddle so your knee stays slightly bent with the pedal down.',
         'Ride the first five minutes in an easy gear.',
         'Settle into smooth, quick pedaling, shifting down before hills.',
         'Spin gently for the last few minutes.',
@@ -101,7 +101,7 @@ export const CARDIO_TEXT: CategoryText<'cardio'> = {
         'Stand beside the bike and raise the seat to hip height.',
         'Pedal with light resistance until your legs feel warm.',
         'Add resistance until you breathe harder but can still talk.',
-        'Ease it off again before you get down.',
+        'Lower the resistance to cool down before you get off.',
       ],
       keyPoints: [
         'If your hips rock, the seat is too high.',
@@ -183,7 +183,7 @@ export const CARDIO_TEXT: CategoryText<'cardio'> = {
         'Swing your arms and keep a brisk walking rhythm.',
       ],
       keyPoints: [
-        'Set each foot down softly rather than stamping.',
+        'Set each foot down softly rather than stomping.',
         'Hold a chair back if you feel unsteady.',
       ],
     },
@@ -206,7 +206,7 @@ export const CARDIO_TEXT: CategoryText<'cardio'> = {
         'Swing your arms across and bound back.',
       ],
       keyPoints: [
-        'Land with your knee over your foot before going wider.',
+        'Land with your knee over your foot, and start with short leaps.',
         'Each leap, left or right, is one rep.',
       ],
     },
@@ -219,7 +219,7 @@ export const CARDIO_TEXT: CategoryText<'cardio'> = {
       ],
       keyPoints: [
         'Choose a height where you land no deeper than a half squat.',
-        'Do these while fresh; tired legs miss the box.',
+        'Do these early in your workout, before your legs tire.',
       ],
     },
     'plank-jacks': {

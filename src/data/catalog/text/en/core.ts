@@ -72,7 +72,7 @@ export const CORE_TEXT: CategoryText<'core'> = {
         'Lower them slowly, stopping before your heels touch.',
       ],
       keyPoints: [
-        'Go only as low as your back stays pressed down.',
+        'Go only as low as you can without arching your back.',
         'Bend your knees to lighten the load.',
       ],
     },
@@ -168,7 +168,7 @@ export const CORE_TEXT: CategoryText<'core'> = {
       steps: [
         'Stretch out on your back, arms overhead and legs together.',
         'Lift your legs and torso at once, reaching for your feet.',
-        'Lower both halves together under control.',
+        'Lower your legs and torso together, under control.',
       ],
       keyPoints: [
         'Balance on your hips for a moment at the top.',
@@ -204,7 +204,7 @@ export const CORE_TEXT: CategoryText<'core'> = {
         'Bend sideways to touch one heel, then the other.',
       ],
       keyPoints: [
-        'Shorten your waist on each side instead of straining your neck.',
+        'Move from your waist and keep your neck relaxed.',
         'Count each heel you touch.',
       ],
     },
@@ -226,7 +226,7 @@ export const CORE_TEXT: CategoryText<'core'> = {
         'Stop before your back sags, then pull back with your abs.',
       ],
       keyPoints: [
-        'Roll toward a wall to limit the distance while learning.',
+        'Face a wall so it limits the distance while learning.',
         'Any pinch in your lower back means you went too far.',
       ],
     },
@@ -266,7 +266,7 @@ export const CORE_TEXT: CategoryText<'core'> = {
     'standing-side-crunches': {
       steps: [
         'Stand with feet apart and hands lightly behind your head.',
-        'Lift one knee out sideways and bend that elbow toward it.',
+        'Lift one knee out sideways and lower the same-side elbow toward it.',
         'Straighten up and repeat on the other side.',
       ],
       keyPoints: [
@@ -289,7 +289,7 @@ export const CORE_TEXT: CategoryText<'core'> = {
       steps: [
         'Get on all fours and tuck your toes under.',
         'Press into your hands and hover your knees just off the mat.',
-        'Stay there with your back as flat as a table.',
+        'Stay there with your back as flat as a tabletop.',
       ],
       keyPoints: [
         'Keep your knees under your hips and your hips low.',

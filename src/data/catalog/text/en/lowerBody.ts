@@ -37,7 +37,7 @@ export const LOWER_BODY_TEXT: CategoryText<'lowerBody'> = {
     squats: {
       steps: [
         'Stand with your feet shoulder-width apart, toes turned slightly out.',
-        'Sit down and back until your thighs are about level.',
+        'Sit down and back until your thighs are about horizontal.',
         'Push through your whole foot to stand tall.',
       ],
       keyPoints: [
@@ -91,8 +91,8 @@ export const LOWER_BODY_TEXT: CategoryText<'lowerBody'> = {
     },
     'bulgarian-split-squats': {
       steps: [
-        'Stand a stride ahead of a bench and rest one foot on it.',
-        'Lower your back knee until your front thigh is nearly level.',
+        'Stand a stride from a bench and rest your back foot on it.',
+        'Lower your back knee until your front thigh is nearly horizontal.',
         'Stand up by pushing through your front foot.',
       ],
       keyPoints: [
@@ -136,7 +136,7 @@ export const LOWER_BODY_TEXT: CategoryText<'lowerBody'> = {
     'step-ups': {
       steps: [
         'Plant your whole foot on a sturdy step, knee height or lower.',
-        'Lean slightly forward and push through it to stand on top.',
+        'Lean slightly forward and push through that foot to stand on top.',
         'Step down slowly and lead with the other foot next.',
       ],
       keyPoints: [
@@ -261,7 +261,7 @@ export const LOWER_BODY_TEXT: CategoryText<'lowerBody'> = {
         'Press through the front foot to return, and alternate.',
       ],
       keyPoints: [
-        'Cross less far if your front knee twists or aches.',
+        'Take a smaller step if your front knee twists or aches.',
         'One curtsy on either side is one rep.',
       ],
     },
@@ -283,7 +283,7 @@ export const LOWER_BODY_TEXT: CategoryText<'lowerBody'> = {
         'Stand up without putting the free foot down.',
       ],
       keyPoints: [
-        'Learn it by sitting to a bench or holding a door frame.',
+        'Learn it by sitting onto a bench or holding a door frame.',
         'Count each squat, and give each leg its own set.',
       ],
     },
@@ -339,7 +339,7 @@ export const LOWER_BODY_TEXT: CategoryText<'lowerBody'> = {
       ],
       keyPoints: [
         'Wear shoes that grip so your heels don’t slide.',
-        'Stand closer to the wall if you lose range.',
+        'Move your feet closer to the wall to make it easier.',
       ],
     },
     'sliding-leg-curls': {
@@ -360,7 +360,7 @@ export const LOWER_BODY_TEXT: CategoryText<'lowerBody'> = {
         'Catch yourself with your hands and push back to kneeling.',
       ],
       keyPoints: [
-        'Begin with a short range; these cause real soreness.',
+        'Begin with a short range, and expect sore hamstrings afterward.',
         'Leave at least two rest days between sessions.',
       ],
     },

@@ -112,7 +112,7 @@ export const PILATES_TEXT: CategoryText<'pilates'> = {
         'Float it back up and lower the other.',
       ],
       keyPoints: [
-        'Move from the hip, without changing the knee angle or arching.',
+        'Move from the hip, keeping your knee bent and your back still.',
         'Each touch of the mat is one rep.',
       ],
     },
@@ -157,7 +157,7 @@ export const PILATES_TEXT: CategoryText<'pilates'> = {
       ],
       keyPoints: [
         'Keep your abs drawn in and your pelvis grounded.',
-        'Spread the curve along your spine, and stay below any pinching.',
+        'Arch evenly along your spine, and stop before anything pinches.',
       ],
     },
     'pilates-swimming': {
@@ -212,7 +212,7 @@ export const PILATES_TEXT: CategoryText<'pilates'> = {
         'Breathe in to face forward, then turn the other way.',
       ],
       keyPoints: [
-        'If your feet slide past each other, your hips are turning too.',
+        'Keep your hips still; your feet should stay side by side.',
         'Each turn and return is one rep.',
       ],
     },
@@ -269,7 +269,7 @@ export const PILATES_TEXT: CategoryText<'pilates'> = {
       ],
       keyPoints: [
         'Rest on your shoulder blades, and never turn your head.',
-        'Avoid it with neck or back problems, osteoporosis, glaucoma or in pregnancy.',
+        'Avoid it in pregnancy, or with osteoporosis, glaucoma, or neck or back problems.',
       ],
     },
   }),

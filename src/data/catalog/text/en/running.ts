@@ -39,7 +39,7 @@ export const RUNNING_TEXT: CategoryText<'running'> = {
     },
     jogging: {
       steps: [
-        'Walk for a few minutes, then break into a gentle trot.',
+        'Walk for a few minutes, then ease into a slow jog.',
         'Keep your strides short and your hands unclenched.',
         'Mix in a minute of walking whenever you need it.',
       ],
@@ -119,12 +119,12 @@ export const RUNNING_TEXT: CategoryText<'running'> = {
     'tempo-run': {
       steps: [
         'Run gently for 10 minutes, then start the timer.',
-        'Hold a comfortably hard pace, able to say only a few words.',
+        'Hold a strong, even pace that allows only a few words.',
         'Stop the timer and jog until your breathing is easy again.',
       ],
       keyPoints: [
         'Start cautiously so your last minute is as fast as your first.',
-        'Add one a week once you can run 30 minutes easily.',
+        'Do this once a week, when 30 easy minutes feel comfortable.',
       ],
     },
   }),

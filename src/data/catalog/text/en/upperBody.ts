@@ -72,7 +72,7 @@ export const UPPER_BODY_TEXT: CategoryText<'upperBody'> = {
         'Lower with control until your arms are straight again.',
       ],
       keyPoints: [
-        'Keep your legs quiet: no kicking or swinging.',
+        'Keep your legs still: no kicking or swinging.',
         'Lead with your chest instead of craning your neck.',
         'Can’t do one yet? Start with negative pull-ups.',
       ],
@@ -85,7 +85,7 @@ export const UPPER_BODY_TEXT: CategoryText<'upperBody'> = {
       ],
       keyPoints: [
         'Keep your toes on a box if your shoulders feel strained.',
-        'Start with 15 seconds, then pause the timer. Your hangs add up.',
+        'Start with 15 seconds and pause the timer to rest. Your hangs add up.',
       ],
     },
     'bench-dips': {
@@ -97,7 +97,7 @@ export const UPPER_BODY_TEXT: CategoryText<'upperBody'> = {
       ],
       keyPoints: [
         'Keep your back close enough to brush the bench.',
-        'Stay higher if the front of your shoulder pinches.',
+        'Don’t dip as low if the front of your shoulder pinches.',
       ],
     },
     'pike-push-ups': {
@@ -137,7 +137,7 @@ export const UPPER_BODY_TEXT: CategoryText<'upperBody'> = {
     dips: {
       steps: [
         'Support yourself on parallel bars with straight arms.',
-        'Lean slightly forward and lower until your upper arms are level.',
+        'Lean slightly forward and lower until your upper arms are horizontal.',
         'Push down on the bars to return to the top.',
       ],
       keyPoints: [
@@ -152,7 +152,7 @@ export const UPPER_BODY_TEXT: CategoryText<'upperBody'> = {
         'Bring your lower chest to the edge, then press away.',
       ],
       keyPoints: [
-        'Your chest reaches the bench first, not your belly.',
+        'Reach the bench with your chest first, not your belly.',
         'Move to a lower surface as you get stronger.',
       ],
     },
@@ -186,7 +186,7 @@ export const UPPER_BODY_TEXT: CategoryText<'upperBody'> = {
       ],
       keyPoints: [
         'Keep your hands level with your chest, not your head.',
-        'Narrow your hands if your shoulders feel it more than your chest.',
+        'Bring your hands closer if your shoulders feel strained.',
       ],
     },
     'arm-circles': {
@@ -203,7 +203,7 @@ export const UPPER_BODY_TEXT: CategoryText<'upperBody'> = {
     'band-pull-aparts': {
       steps: [
         'Hold a light band in front of you at chest height.',
-        'With long arms, pull it apart until it touches your chest.',
+        'With straight arms, pull it apart until it touches your chest.',
         'Resist the band as your hands come back in.',
       ],
       keyPoints: [
@@ -213,7 +213,7 @@ export const UPPER_BODY_TEXT: CategoryText<'upperBody'> = {
     },
     'band-rows': {
       steps: [
-        'Sit with legs extended and loop a band around your arches.',
+        'Sit with legs extended and loop a band around your feet.',
         'Hold an end in each hand and sit up tall.',
         'Pull your hands to your lower ribs, pause, then release slowly.',
       ],
@@ -247,7 +247,7 @@ export const UPPER_BODY_TEXT: CategoryText<'upperBody'> = {
     },
     'face-pulls': {
       steps: [
-        'Anchor a band securely at eye level and hold both ends.',
+        'Tie an undamaged band securely at shoulder height and hold both ends.',
         'Step back until it is taut with your arms straight.',
         'Pull your hands beside your ears, elbows high and wide.',
         'Hold for a second, then reach forward again.',
@@ -264,7 +264,7 @@ export const UPPER_BODY_TEXT: CategoryText<'upperBody'> = {
         'Slide them up overhead, then draw your elbows back down.',
       ],
       keyPoints: [
-        'Stop rising when your lower back starts to arch.',
+        'Stop before your lower back starts to arch.',
         'If your wrists don’t reach the wall, don’t force them.',
       ],
     },
@@ -276,7 +276,7 @@ export const UPPER_BODY_TEXT: CategoryText<'upperBody'> = {
       ],
       keyPoints: [
         'Your chest stays down and your eyes stay on the mat.',
-        'A small lift is enough if your elbows stay straight.',
+        'Keep your elbows straight; a small lift is enough.',
       ],
     },
     'scapular-pull-ups': {
@@ -297,7 +297,7 @@ export const UPPER_BODY_TEXT: CategoryText<'upperBody'> = {
         'Rotate your forearm away from your belly, then return slowly.',
       ],
       keyPoints: [
-        'Pin a rolled towel under your elbow to keep it in place.',
+        'Hold a rolled towel between your elbow and your ribs.',
         'Count each outward turn, and switch arms after each set.',
       ],
     },
@@ -344,7 +344,7 @@ export const UPPER_BODY_TEXT: CategoryText<'upperBody'> = {
         'Reverse the path to a controlled hang.',
       ],
       keyPoints: [
-        'Be able to do 10 strict pull-ups and dips first.',
+        'Work up to 10 strict pull-ups and dips first.',
         'Bring both elbows over together, never one at a time.',
       ],
     },

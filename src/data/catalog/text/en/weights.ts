@@ -50,7 +50,7 @@ export const WEIGHTS_TEXT: CategoryText<'weights'> = {
       steps: [
         'Rest the bar across your upper back, stand, and step out.',
         'Set your feet shoulder-width apart, breathe in and brace.',
-        'Bend your hips and knees until your thighs are about level.',
+        'Bend your hips and knees until your thighs are about horizontal.',
         'Drive up, raising your chest and hips together.',
       ],
       keyPoints: [
@@ -146,7 +146,7 @@ export const WEIGHTS_TEXT: CategoryText<'weights'> = {
       ],
       keyPoints: [
         'Your knees keep the same bend; this is not a squat.',
-        'Depth ends where your back would begin to round.',
+        'Stop lowering before your back begins to round.',
       ],
     },
     'hip-thrusts': {
@@ -180,7 +180,7 @@ export const WEIGHTS_TEXT: CategoryText<'weights'> = {
         'Let it fall, hinging again as your arms meet your body.',
       ],
       keyPoints: [
-        'Your hips make the power; keep your arms loose and back flat.',
+        'The power comes from your hips; keep your arms loose and back flat.',
         'Clear the space ahead, and count each time the weight rises.',
       ],
     },
@@ -290,7 +290,7 @@ export const WEIGHTS_TEXT: CategoryText<'weights'> = {
         'Straighten your arms toward the ceiling.',
       ],
       keyPoints: [
-        'Keep your upper arms near your ears and your back unarched.',
+        'Keep your upper arms near your ears, and don’t arch your back.',
         'Check that any adjustable plates are locked tight.',
       ],
     },
@@ -318,7 +318,7 @@ export const WEIGHTS_TEXT: CategoryText<'weights'> = {
     },
     'skull-crushers': {
       steps: [
-        'Lie on a bench, holding dumbbells above your shoulders, palms facing.',
+        'Lie on a bench, holding dumbbells above your shoulders, palms facing each other.',
         'Bend only your elbows to lower the weights beside your ears.',
         'Extend your arms again without flaring your elbows.',
       ],
@@ -346,7 +346,7 @@ export const WEIGHTS_TEXT: CategoryText<'weights'> = {
       ],
       keyPoints: [
         'Stay tall, and keep the weights from swinging into your legs.',
-        'Pause the timer while they are down. Your carries add up.',
+        'Pause the timer while you rest. Your carries add up.',
       ],
     },
     thrusters: {

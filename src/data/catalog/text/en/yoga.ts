@@ -35,7 +35,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
       steps: [
         'Breathe in and reach overhead, then breathe out and fold forward.',
         'Lift halfway, step back to a plank and lower to the mat.',
-        'Breathe in to cobra, then out to downward dog.',
+        'Inhale and lift into cobra, then exhale into downward dog.',
         'Step forward, rise with arms overhead and bring your palms to your chest.',
       ],
       keyPoints: [
@@ -80,7 +80,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
       steps: [
         'Lie on your belly with your hands beside your chest.',
         'Press the tops of your feet down and lift your chest.',
-        'Stay there with elbows bent and close, hips on the mat.',
+        'Stay there with elbows bent and tucked in, hips on the mat.',
       ],
       keyPoints: [
         'Let your back lift you, and come lower if it pinches.',
@@ -106,7 +106,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
       ],
       keyPoints: [
         'Keep your torso centered and your knee in line with your toes.',
-        'Give each side its own set. If you pause, the time still adds up.',
+        'Give each side its own set. Pause to rest; your holds add up.',
       ],
     },
     'tree-pose': {
@@ -241,7 +241,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
       ],
       keyPoints: [
         'Keep your hips even, with your hands on a wall if needed.',
-        'Split each minute between both legs. Pause to switch; the time adds up.',
+        'Split each minute between both legs. Pause to switch; the holds add up.',
       ],
     },
     'extended-side-angle': {
@@ -285,7 +285,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
         'Come up chest first, hands on your back.',
       ],
       keyPoints: [
-        'Keep your neck long, and skip it with back or neck pain.',
+        'Keep your neck long. Skip this pose if your back or neck hurts.',
         'Stay about 20 seconds, then pause the timer. The holds add up.',
       ],
     },
@@ -297,7 +297,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
       ],
       keyPoints: [
         'Avoid this pose in pregnancy or with back or shoulder pain.',
-        'Release after a few breaths and pause the timer. Each hold adds up.',
+        'Release after a few breaths and pause the timer. The holds add up.',
       ],
     },
     'legs-up-the-wall': {
@@ -320,7 +320,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
       ],
       keyPoints: [
         'Sit on a folded blanket so your hips are above your knees.',
-        'Swap the front shin halfway through, with the timer running.',
+        'Halfway through, cross your legs the other way with the timer running.',
       ],
     },
     'corpse-pose': {
