@@ -1,5 +1,6 @@
 import { createContext, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
+import { ReducedMotionProvider } from './ReducedMotionProvider';
 import { darkTheme, lightTheme } from './themes';
 
 export type ThemePreference = 'system' | 'light' | 'dark';
@@ -19,7 +20,7 @@ export function ThemeProvider({
   const colorScheme = preference === 'system' ? systemColorScheme : preference;
   return (
     <ThemeContext value={colorScheme === 'light' ? lightTheme : darkTheme}>
-      {children}
+      <ReducedMotionProvider>{children}</ReducedMotionProvider>
     </ThemeContext>
   );
 }

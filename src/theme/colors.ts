@@ -6,7 +6,7 @@ export interface ThemeColors {
   card: string;
   raised: string;
   border: string;
-  /** The unfilled part of a bar, ring or switch. */
+  /** The unfilled part of a bar or ring. */
   track: string;
   /** The centre of the glow in a screen's top-left corner. */
   glow: string;
@@ -29,6 +29,8 @@ export interface ThemeColors {
   /** Chart bars. Its contrast is too low for text. */
   neutralData: string;
   danger: string;
+  /** A switch that is off, and an unselected radio button. */
+  switchTrack: string;
   switchThumb: string;
   heroGradient: readonly string[];
   heroBorder: string;
@@ -59,6 +61,7 @@ export const darkColors: ThemeColors = {
   record: '#FFB800',
   neutralData: '#5B7A95',
   danger: '#F07B77',
+  switchTrack: '#666B73',
   switchThumb: '#FFFFFF',
   heroGradient: ['#3B5640', '#1D3427', '#1A2A22'],
   heroBorder: '#8DC28A59',
@@ -97,6 +100,7 @@ export const lightColors: ThemeColors = {
   record: '#835C00',
   neutralData: '#7390A9',
   danger: '#B03733',
+  switchTrack: '#8E958E',
   switchThumb: '#FFFFFF',
   heroGradient: ['#CBE6C6', '#E6F3E2', '#F0F8ED'],
   heroBorder: '#8DC28A66',

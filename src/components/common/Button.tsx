@@ -1,0 +1,101 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTheme } from '../../hooks/useTheme';
+import { radii } from '../../theme/radii';
+import { getHitSlop, sizes, spacing } from '../../theme/spacing';
+import { AppPressable, type AppPressableProps } from './AppPressable';
+import { AppText } from './AppText';
+import { getControlColors, type ControlVariant } from './controlColors';
+
+const SIZE_METRICS = {
+  small: {
+    minHeight: 36,
+    borderRadius: radii.pill,
+    labelSize: 13,
+    iconSize: 16,
+  },
+  medium: {
+    minHeight: 48,
+    borderRadius: radii.control,
+    labelSize: 15,
+    iconSize: 18,
+  },
+  large: {
+    minHeight: 56,
+    borderRadius: radii.button,
+    labelSize: 17,
+    iconSize: 20,
+  },
+  extraLarge: {
+    minHeight: 72,
+    borderRadius: radii.sheet,
+    labelSize: 20,
+    iconSize: 22,
+  },
+};
+
+interface ButtonProps extends Omit<AppPressableProps, 'children'> {
+  label: string;
+  onPress: () => void;
+  variant?: ControlVariant;
+  size?: keyof typeof SIZE_METRICS;
+  icon?: LucideIcon;
+  /** Replaces the label size that `size` gives. */
+  fontSize?: number;
+  /** The label is a figure, such as "+5". */
+  isFigure?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'large',
+  icon: Icon,
+  fontSize,
+  isFigure,
+  style,
+  ...pressableProps
+}: ButtonProps): ReactElement {
+  const { colors } = useTheme();
+  const { backgroundColor, contentColor } = getControlColors(variant, colors);
+  const { minHeight, borderRadius, labelSize, iconSize } = SIZE_METRICS[size];
+  return (
+    <AppPressable
+      hitSlop={getHitSlop(minHeight)}
+      {...pressableProps}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        { backgroundColor, minHeight, borderRadius },
+        style,
+      ]}
+    >
+      {Icon && <Icon color={contentColor} size={iconSize} />}
+      <AppText
+        variant="button"
+        fontSize={fontSize ?? labelSize}
+        isFigure={isFigure}
+        color={contentColor}
+        align="center"
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minWidth: sizes.touchTarget,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { getHitSlop } from '../../theme/spacing';
+import { AppPressable, type AppPressableProps } from './AppPressable';
+import { Badge, BADGE_HEIGHT, type BadgeProps } from './Badge';
+
+interface ChipProps
+  extends Omit<BadgeProps, 'isFilled'>, Omit<AppPressableProps, 'children'> {
+  onPress: () => void;
+  role?: 'button' | 'tab' | 'radio' | 'checkbox';
+  isSelected?: boolean;
+}
+
+export function Chip({
+  label,
+  color,
+  icon,
+  onPress,
+  role = 'button',
+  isSelected,
+  ...pressableProps
+}: ChipProps): ReactElement {
+  const isCheckable = role === 'radio' || role === 'checkbox';
+  return (
+    <AppPressable
+      role={role}
+      aria-checked={isCheckable ? isSelected : undefined}
+      aria-selected={isCheckable ? undefined : isSelected}
+      hitSlop={getHitSlop(BADGE_HEIGHT)}
+      {...pressableProps}
+      onPress={() => onPress()}
+    >
+      <Badge label={label} color={color} icon={icon} isFilled={isSelected} />
+    </AppPressable>
+  );
+}

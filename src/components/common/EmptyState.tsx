@@ -1,0 +1,72 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radii } from '../../theme/radii';
+import { spacing } from '../../theme/spacing';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { HeroCard } from './HeroCard';
+
+interface EmptyStateProps {
+  artwork: ReactNode;
+  title: string;
+  message?: string;
+  action?: { label: string; icon?: LucideIcon; onPress: () => void };
+  /** A small line under the action. */
+  footnote?: string;
+  /** Draws the state on a hero card. */
+  isHero?: boolean;
+}
+
+/** Fills its parent's free space. Put it in a `ScrollContent`, so that large text can scroll. */
+export function EmptyState({
+  artwork,
+  title,
+  message,
+  action,
+  footnote,
+  isHero = false,
+}: EmptyStateProps): ReactElement {
+  const Container = isHero ? HeroCard : View;
+  const secondaryTone = isHero ? 'heroTextSecondary' : 'textSecondary';
+  return (
+    <Container style={styles.container}>
+      <View style={styles.column}>
+        <View aria-hidden style={styles.artwork}>
+          {artwork}
+        </View>
+        <AppText
+          variant={isHero ? 'value' : 'heading'}
+          role="heading"
+          align="center"
+        >
+          {title}
+        </AppText>
+        {message ? (
+          <AppText weight="medium" tone={secondaryTone} align="center">
+            {message}
+          </AppText>
+        ) : null}
+        {action && <Button {...action} style={styles.action} />}
+        {footnote ? (
+          <AppText variant="caption" tone={secondaryTone} align="center">
+            {footnote}
+          </AppText>
+        ) : null}
+      </View>
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xxl,
+    borderRadius: radii.counterCard,
+  },
+  column: { gap: spacing.sm, width: '100%', maxWidth: 360 },
+  artwork: { alignItems: 'center', marginBottom: spacing.xs },
+  action: { marginTop: spacing.xl, marginBottom: 6 },
+});

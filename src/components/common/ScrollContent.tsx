@@ -1,0 +1,30 @@
+import type { ReactElement, Ref } from 'react';
+import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import { spacing } from '../../theme/spacing';
+
+interface ScrollContentProps extends ScrollViewProps {
+  ref?: Ref<ScrollView>;
+}
+
+/** A screen's scrolling column of cards, inside the gutter. */
+export function ScrollContent({
+  contentContainerStyle,
+  ...scrollViewProps
+}: ScrollContentProps): ReactElement {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      {...scrollViewProps}
+      contentContainerStyle={[styles.content, contentContainerStyle]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: spacing.cardGap,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.lg,
+  },
+});

@@ -1,0 +1,47 @@
+import type { ThemeColors } from '../../theme/colors';
+import { getTint } from '../../theme/tint';
+
+export type ControlVariant =
+  | 'primary'
+  | 'secondary'
+  | 'tint'
+  | 'danger'
+  | 'text'
+  | 'dangerText'
+  | 'secondaryText';
+
+interface ControlColors {
+  backgroundColor?: string;
+  contentColor: string;
+}
+
+export function getControlColors(
+  variant: ControlVariant,
+  colors: ThemeColors,
+): ControlColors {
+  switch (variant) {
+    case 'primary':
+      return {
+        backgroundColor: colors.primary,
+        contentColor: colors.onPrimary,
+      };
+    case 'secondary':
+      return { backgroundColor: colors.raised, contentColor: colors.text };
+    case 'tint':
+      return {
+        backgroundColor: getTint(colors.accent, colors.card),
+        contentColor: colors.accent,
+      };
+    case 'danger':
+      return {
+        backgroundColor: getTint(colors.danger, colors.card),
+        contentColor: colors.danger,
+      };
+    case 'text':
+      return { contentColor: colors.accent };
+    case 'dangerText':
+      return { contentColor: colors.danger };
+    case 'secondaryText':
+      return { contentColor: colors.textSecondary };
+  }
+}

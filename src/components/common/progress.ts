@@ -1,0 +1,27 @@
+import type { ViewProps } from 'react-native';
+
+/** Limits `fraction` to the range from 0 to 1. NaN, as from 0 / 0, gives 0. */
+export function clampFraction(fraction: number): number {
+  return Number.isNaN(fraction) ? 0 : Math.min(1, Math.max(0, fraction));
+}
+
+/** Without `label` the indicator is decoration, and the text beside it must state the progress. */
+export function getProgressAccessibilityProps(
+  label: string | undefined,
+  fraction: number,
+): ViewProps {
+  if (label === undefined) {
+    return {};
+  }
+  return {
+    accessible: true,
+    role: 'progressbar',
+    'aria-label': label,
+    'aria-valuemin': 0,
+    'aria-valuemax': 100,
+    // Rounds down, so that 100 means complete. The epsilon keeps 0.29 from giving 28.
+    'aria-valuenow': Math.floor(
+      (clampFraction(fraction) + Number.EPSILON) * 100,
+    ),
+  };
+}
