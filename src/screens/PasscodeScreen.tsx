@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DetailHeader } from '../components/common/DetailHeader';
+import { Screen } from '../components/common/Screen';
+import type { RootScreenProps } from '../navigation/routes';
+
+export function PasscodeScreen({
+  navigation,
+}: RootScreenProps<'Passcode'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <DetailHeader
+        title={t('navigation.passcode')}
+        onBack={() => navigation.goBack()}
+      />
+    </Screen>
+  );
+}

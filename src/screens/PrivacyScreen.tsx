@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DetailHeader } from '../components/common/DetailHeader';
+import { Screen } from '../components/common/Screen';
+import type { RootScreenProps } from '../navigation/routes';
+
+export function PrivacyScreen({
+  navigation,
+}: RootScreenProps<'Privacy'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <DetailHeader
+        title={t('navigation.privacy')}
+        onBack={() => navigation.goBack()}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../components/common/Screen';
+import { TabHeader } from '../components/common/TabHeader';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <TabHeader
+        eyebrow={t('common.appName')}
+        title={t('navigation.settings')}
+      />
+    </Screen>
+  );
+}
