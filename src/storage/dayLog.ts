@@ -102,10 +102,7 @@ export function getTally(dayLog: DayLog, exerciseId: string): RepTally {
   return dayLog.exerciseLogs.get(exerciseId)?.tally ?? EMPTY_REP_TALLY;
 }
 
-export function serializeSummary({
-  localDate,
-  summary,
-}: DayLog): StorageEntries {
+function serializeSummary({ localDate, summary }: DayLog): StorageEntries {
   return { [getSummaryKey(localDate)]: JSON.stringify(summary) };
 }
 

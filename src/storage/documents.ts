@@ -35,7 +35,11 @@ export const documentsSchema = z.object({
         effectiveDate: localDateSchema,
         repsPerSet: z.int().min(1).max(MAX_REPS_PER_SET),
         setsPerDay: z.int().min(1).max(MAX_SETS_PER_DAY),
-        scheduledWeekdays: z.array(z.literal(WEEKDAYS)).min(1).max(7),
+        scheduledWeekdays: z
+          .array(z.literal(WEEKDAYS))
+          .min(1)
+          .max(7)
+          .readonly(),
         active: z.boolean(),
       }),
     )

@@ -1,0 +1,140 @@
+import type { i18n } from 'i18next';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { findBestLanguage } from '../domain/language';
+import { getLocalTime } from '../domain/localTime';
+import { createI18n } from '../i18n/createI18n';
+import type { Services } from '../services/Services';
+import { createQueuedStorage } from '../storage/queuedStorage';
+import { NewerFormatError, readLaunchData } from '../storage/readLaunchData';
+import {
+  activateStorage,
+  findActiveStorage,
+} from '../storage/storageInstances';
+import { createAppStores, type AppStores } from './createAppStores';
+import { createStorageStatusStore } from './storageStatusStore';
+import { subscribeToValue } from './subscribeToValue';
+import { createToastStore } from './toastStore';
+
+export type LaunchError = 'readFailed' | 'newerFormat';
+
+/** Opens storage and owns the stores that are created from it. */
+interface LaunchState {
+  i18n: i18n;
+  /** `null` until a launch has succeeded. */
+  stores: AppStores | null;
+  launchError: LaunchError | null;
+  /** Also the retry after an error. */
+  launchApp: () => Promise<void>;
+  /** Stops the stores' timers and subscriptions, and drops queued writes. */
+  closeApp: () => Promise<void>;
+}
+
+export type LaunchStore = StoreApi<LaunchState>;
+
+export function createLaunchStore(services: Services): LaunchStore {
+  const { clock, passcodeStorage, storageInstances } = services;
+  const translator = createI18n(
+    findBestLanguage(services.deviceLocale.getLanguageTags()),
+  );
+  const toastStore = createToastStore();
+  let cleanups: (() => unknown)[] = [];
+  /** Incremented by each close, which cancels a launch that is in progress. */
+  let generation = 0;
+
+  async function closeApp(): Promise<void> {
+    const pendingCleanups = cleanups;
+    cleanups = [];
+    generation += 1;
+    store.setState({ stores: null });
+    // A toast's action would call into the closed stores.
+    toastStore.setState({ toasts: [] });
+    await Promise.all(pendingCleanups.map(cleanup => cleanup()));
+  }
+
+  /** Writes nothing until every read has succeeded. */
+  async function openStores(wasUnlocked: boolean): Promise<void> {
+    const launchGeneration = generation;
+    const { storageName, isNameStored, isFreshInstall } =
+      await findActiveStorage(storageInstances);
+    const storageStatusStore = createStorageStatusStore();
+    const storage = createQueuedStorage(
+      storageInstances[storageName],
+      hasWriteError => storageStatusStore.setState({ hasWriteError }),
+    );
+    const now = clock.getNow();
+    const launchData = await readLaunchData(
+      storage,
+      getLocalTime(now, clock.getTimeZone()).localDate,
+      now,
+    );
+    if (isFreshInstall) {
+      // On iOS, a keychain item outlives the install that wrote it.
+      await passcodeStorage.removePasscodeHash();
+    }
+    if (!isNameStored) {
+      // If this write fails, the next launch infers the same name.
+      await Promise.allSettled([
+        activateStorage(storageInstances, storageName),
+      ]);
+    }
+    if (launchGeneration !== generation || store.getState().stores) {
+      return;
+    }
+
+    cleanups.push(() => storage.closeQueue());
+    // A retry that fails again is reported through `hasWriteError`.
+    subscribeToValue(
+      storageStatusStore,
+      state => state.retryCount,
+      () => void Promise.allSettled([storage.flushWrites()]),
+    );
+    const stores = createAppStores(
+      {
+        services,
+        i18n: translator,
+        toastStore,
+        storageStatusStore,
+        storage,
+        activeStorageName: storageName,
+        initialDocuments: launchData.documents,
+        wasUnlocked,
+        addCleanup: cleanup => cleanups.push(cleanup),
+        restartApp,
+      },
+      launchData,
+    );
+    store.setState({ stores, launchError: null });
+    void stores.activityStore.getState().loadHistory();
+  }
+
+  async function launchApp(wasUnlocked: boolean): Promise<void> {
+    try {
+      await openStores(wasUnlocked);
+    } catch (error) {
+      store.setState({
+        launchError:
+          error instanceof NewerFormatError ? 'newerFormat' : 'readFailed',
+      });
+    }
+  }
+
+  async function restartApp(changeStorage: () => Promise<void>): Promise<void> {
+    const wasUnlocked =
+      store.getState().stores?.lockStore.getState().status === 'unlocked';
+    await closeApp();
+    try {
+      await changeStorage();
+    } finally {
+      await launchApp(wasUnlocked);
+    }
+  }
+
+  const store = createStore<LaunchState>(() => ({
+    i18n: translator,
+    stores: null,
+    launchError: null,
+    launchApp: () => launchApp(false),
+    closeApp,
+  }));
+  return store;
+}

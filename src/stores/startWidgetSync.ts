@@ -1,0 +1,7 @@
+import type { CoreStores } from './createCoreStores';
+import type { StoreContext } from './storeContext';
+
+export const startWidgetSync: (
+  context: StoreContext,
+  coreStores: CoreStores,
+) => void = () => undefined;
