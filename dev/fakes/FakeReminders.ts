@@ -17,8 +17,8 @@ export class FakeReminders extends FailingFake implements Reminders {
   isExactAlarmAllowed = true;
   /** The name of each method that was called, oldest first. */
   readonly calls: string[] = [];
-  protected pendingReminders: Reminder[] = [];
-  protected deliveredReminders: Reminder[] = [];
+  private pendingReminders: Reminder[] = [];
+  private deliveredReminders: Reminder[] = [];
   private readonly clock: Clock;
 
   constructor(clock: Clock) {
@@ -94,6 +94,12 @@ export class FakeReminders extends FailingFake implements Reminders {
   getDeliveredReminders(): Reminder[] {
     this.deliverDueReminders();
     return [...this.deliveredReminders];
+  }
+
+  /** Replaces both lists with ones that the getters returned earlier. */
+  restoreReminders(pending: Reminder[], delivered: Reminder[]): void {
+    this.pendingReminders = [...pending];
+    this.deliveredReminders = [...delivered];
   }
 
   private recordCall<Result>(

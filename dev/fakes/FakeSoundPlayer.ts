@@ -3,6 +3,12 @@ import type { SoundName, SoundPlayer } from '../../src/services/SoundPlayer';
 import { FailingFake } from './FailingFake';
 import { waitForDelay } from './waitForDelay';
 
+/** Makes the fake audible. */
+export interface AudioOutput {
+  loadFile(soundName: SoundName): Promise<void>;
+  playFile(soundName: SoundName): void;
+}
+
 interface PlayerPool {
   isLoaded: boolean;
   /** Per player, the clock time at which its last play started. */
@@ -18,12 +24,14 @@ export class FakeSoundPlayer extends FailingFake implements SoundPlayer {
   soundDurationMs = 300;
   /** 0 starts no timer. */
   loadDelayMs = 0;
-  private readonly clock: Clock;
+  private readonly clock: Pick<Clock, 'getNow'>;
+  private readonly audioOutput?: AudioOutput;
   private readonly pools = new Map<SoundName, PlayerPool>();
 
-  constructor(clock: Clock) {
+  constructor(clock: Pick<Clock, 'getNow'>, audioOutput?: AudioOutput) {
     super();
     this.clock = clock;
+    this.audioOutput = audioOutput;
   }
 
   loadSound(soundName: SoundName, playerCount: number): Promise<void> {
@@ -33,7 +41,10 @@ export class FakeSoundPlayer extends FailingFake implements SoundPlayer {
         startTimestamps: new Array<number>(playerCount).fill(-Infinity),
       };
       this.pools.set(soundName, pool);
-      await (this.loadDelayMs > 0 ? waitForDelay(this.loadDelayMs) : undefined);
+      if (this.loadDelayMs > 0) {
+        await waitForDelay(this.loadDelayMs);
+      }
+      await this.audioOutput?.loadFile(soundName);
       pool.isLoaded = true;
     });
   }
@@ -51,6 +62,7 @@ export class FakeSoundPlayer extends FailingFake implements SoundPlayer {
     if (idleIndex >= 0) {
       pool.startTimestamps[idleIndex] = now;
       this.playedSounds.push(soundName);
+      this.audioOutput?.playFile(soundName);
     }
   }
 
