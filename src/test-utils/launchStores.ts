@@ -72,14 +72,12 @@ export function saveGoal(
   exerciseId: string,
   goal: Partial<Goal> = {},
 ): void {
-  stores.exerciseStore
-    .getState()
-    .saveGoal(exerciseId, {
-      repsPerSet: 10,
-      setsPerDay: 2,
-      scheduledWeekdays: WEEKDAYS,
-      ...goal,
-    });
+  stores.exerciseStore.getState().saveGoal(exerciseId, {
+    repsPerSet: 10,
+    setsPerDay: 2,
+    scheduledWeekdays: WEEKDAYS,
+    ...goal,
+  });
 }
 
 /** Advances the clock by `gapMs` before each rep. */

@@ -1,0 +1,141 @@
+import {
+  createFakeServices,
+  relaunchFakeServices,
+} from '../../../dev/fakes/createFakeServices';
+import {
+  countReps,
+  getDayReps,
+  launchStores,
+  relaunchStores,
+  saveGoal,
+  setClock,
+} from '../../test-utils/launchStores';
+import { createLaunchStore } from '../launchStore';
+
+it('stores the active storage name on a fresh install', async () => {
+  const app = await launchStores();
+  expect(app.services.storage.data.primary.get('activeStorageName')).toBe(
+    'primary',
+  );
+});
+
+it('removes the passcode of an earlier install on a fresh install', async () => {
+  const services = createFakeServices();
+  services.passcodeStorage.passcodeHash = 'stale';
+  await launchStores(services);
+  expect(services.passcodeStorage.passcodeHash).toBeNull();
+});
+
+describe('with 20 reps stored yesterday', () => {
+  let app;
+  let disk;
+
+  beforeEach(async () => {
+    app = await launchStores();
+    disk = app.services.storage;
+    saveGoal(app, 'push-ups');
+    countReps(app, 'push-ups', 20);
+    await setClock(app, '2027-03-02T12:00:00Z');
+    disk.resetLog();
+  });
+
+  function createNextLaunchStore() {
+    jest.clearAllTimers();
+    return createLaunchStore(relaunchFakeServices(app.services));
+  }
+
+  it('reads no past date before the stores are ready', async () => {
+    const launchStore = createNextLaunchStore();
+    const readKeys = await new Promise(resolve => {
+      launchStore.subscribe(() => resolve([...disk.readKeys]));
+      void launchStore.getState().launchApp();
+    });
+    expect(readKeys.filter(key => key.includes('2027-03-01'))).toEqual([]);
+  });
+
+  it.each([
+    ['readFailed', () => Object.assign(disk, { shouldFailReads: true })],
+    ['newerFormat', () => disk.data.primary.set('v2/settings', '{}')],
+  ])(
+    'writes nothing when the launch ends with %s',
+    async (launchError, injectFault) => {
+      injectFault();
+      const launchStore = createNextLaunchStore();
+      await launchStore.getState().launchApp();
+      expect({
+        ...launchStore.getState(),
+        writeCount: disk.writeCount,
+      }).toMatchObject({ stores: null, launchError, writeCount: 0 });
+    },
+  );
+
+  it('opens on a retry after a failed read', async () => {
+    disk.shouldFailReads = true;
+    const launchStore = createNextLaunchStore();
+    await launchStore.getState().launchApp();
+    disk.shouldFailReads = false;
+    await launchStore.getState().launchApp();
+    expect(
+      launchStore.getState().stores.activityStore.getState().goalRevisions,
+    ).toHaveLength(1);
+  });
+
+  it.each(['[{"exer', '42', '[]'])(
+    'restores goals stored as %s from their replica',
+    async text => {
+      disk.data.primary.set('v1/goalRevisions', text);
+      const nextApp = await relaunchStores(app);
+      expect(nextApp.activityStore.getState().goalRevisions).toMatchObject([
+        { exerciseId: 'push-ups' },
+      ]);
+    },
+  );
+
+  it('shows no message for a repair that loses nothing', async () => {
+    disk.data.primary.set('v1/goalRevisions', 'x');
+    expect((await relaunchStores(app)).toastStore.getState().toasts).toEqual(
+      [],
+    );
+  });
+
+  it('reports lost data at one launch only', async () => {
+    disk.data.primary
+      .set('v1/goalRevisions', 'x')
+      .set('v1/replicas/goalRevisions', 'x');
+    const firstApp = await relaunchStores(app);
+    const secondApp = await relaunchStores(firstApp);
+    expect(
+      [firstApp, secondApp].map(
+        ({ toastStore }) => toastStore.getState().toasts.length,
+      ),
+    ).toEqual([1, 0]);
+  });
+
+  it.each(['x', '[]'])('rebuilds a past summary stored as %s', async text => {
+    disk.data.primary.set('v1/daySummaries/2027-03-01', text);
+    expect(
+      getDayReps(await relaunchStores(app), 'push-ups', '2027-03-01'),
+    ).toBe(20);
+  });
+
+  it('finds data in the secondary instance when the active name is corrupted', async () => {
+    disk.data.primary.forEach((value, key) =>
+      disk.data.secondary.set(key, value),
+    );
+    disk.data.primary.clear();
+    disk.data.primary.set('activeStorageName', 'seco');
+    expect(
+      getDayReps(await relaunchStores(app), 'push-ups', '2027-03-01'),
+    ).toBe(20);
+  });
+
+  it('leaves the history unloaded while its read fails', async () => {
+    const launchStore = createNextLaunchStore();
+    launchStore.subscribe(() => Object.assign(disk, { shouldFailReads: true }));
+    await launchStore.getState().launchApp();
+    await jest.advanceTimersByTimeAsync(10_000);
+    expect(
+      launchStore.getState().stores.activityStore.getState().history,
+    ).toBeNull();
+  });
+});
