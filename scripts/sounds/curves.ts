@@ -33,6 +33,5 @@ export function createGlide(
   glideTime: number,
 ): Curve {
   return time =>
-    endFrequency +
-    (startFrequency - endFrequency) * exp(-time / glideTime);
+    endFrequency + (startFrequency - endFrequency) * exp(-time / glideTime);
 }
