@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function DeleteAllRow(): ReactElement | null {
+  return null;
+}
