@@ -1,0 +1,95 @@
+import { setTimeout as waitForDelay } from 'node:timers/promises';
+import type { CDPSession, Locator, Page } from '@playwright/test';
+
+/** Viewport coordinates in CSS pixels. */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+interface TouchInput {
+  type: 'touchStart' | 'touchMove' | 'touchEnd';
+  touchPoints: Point[];
+}
+
+const SWIPE_STEP_COUNT = 8;
+const TOUCH_END: TouchInput = { type: 'touchEnd', touchPoints: [] };
+const sessionsByPage = new WeakMap<Page, CDPSession>();
+
+/** Sends `inputs` without a round trip between them, so that machine load cannot split a gesture. */
+async function dispatchTouches(
+  page: Page,
+  ...inputs: TouchInput[]
+): Promise<void> {
+  const session =
+    sessionsByPage.get(page) ?? (await page.context().newCDPSession(page));
+  sessionsByPage.set(page, session);
+  await Promise.all(
+    inputs.map(input => session.send('Input.dispatchTouchEvent', input)),
+  );
+}
+
+function createTouchStart(point: Point): TouchInput {
+  return { type: 'touchStart', touchPoints: [point] };
+}
+
+/** Waits until `target` is visible and has stopped moving. */
+export async function getCenter(target: Locator): Promise<Point> {
+  await target.scrollIntoViewIfNeeded();
+  const box = await target.boundingBox();
+  if (!box) {
+    throw new Error(`target must be visible, received ${target}`);
+  }
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+/** Taps each of `points` in immediate succession. */
+export function tapAt(page: Page, ...points: Point[]): Promise<void> {
+  return dispatchTouches(
+    page,
+    ...points.flatMap(point => [createTouchStart(point), TOUCH_END]),
+  );
+}
+
+export async function doubleTap(
+  target: Locator,
+  repeatCount = 1,
+): Promise<void> {
+  const center = await getCenter(target);
+  for (let index = 0; index < repeatCount; index += 1) {
+    await tapAt(target.page(), center, center);
+  }
+}
+
+/** Swipes through the centre of `target`. A negative `distancePx` swipes up. */
+export async function swipeDown(
+  target: Locator,
+  distancePx = 160,
+): Promise<void> {
+  const page = target.page();
+  const { x, y } = await getCenter(target);
+  const startY = y - distancePx / 2;
+  await dispatchTouches(page, createTouchStart({ x, y: startY }));
+  // Each move is awaited, because Chromium coalesces the moves of one frame.
+  for (let step = 1; step <= SWIPE_STEP_COUNT; step += 1) {
+    await dispatchTouches(page, {
+      type: 'touchMove',
+      touchPoints: [{ x, y: startY + (distancePx * step) / SWIPE_STEP_COUNT }],
+    });
+  }
+  await dispatchTouches(page, TOUCH_END);
+}
+
+/** Holds a touch on `target` for a duration in milliseconds, or until a function's promise settles. */
+export async function holdTouch(
+  target: Locator,
+  until: number | (() => Promise<unknown>),
+): Promise<void> {
+  const page = target.page();
+  await dispatchTouches(page, createTouchStart(await getCenter(target)));
+  try {
+    await (typeof until === 'number' ? waitForDelay(until) : until());
+  } finally {
+    await dispatchTouches(page, TOUCH_END);
+  }
+}
