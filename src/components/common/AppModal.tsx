@@ -120,7 +120,7 @@ export function AppModal({
               role="button"
               aria-label={t('common.close')}
               onPress={() => onClose()}
-              style={styles.backdrop}
+              style={StyleSheet.absoluteFill}
             />
             {visibleChildren}
           </View>
@@ -134,12 +134,6 @@ const styles = StyleSheet.create({
   modal: { margin: 0 },
   fill: { flex: 1 },
   closing: { pointerEvents: 'none' },
-  backdrop: {
-    position: 'absolute',
-    inset: 0,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
   bottom: { alignItems: 'center', justifyContent: 'flex-end' },
   center: { alignItems: 'center', justifyContent: 'center' },
 });

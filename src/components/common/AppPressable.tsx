@@ -28,9 +28,9 @@ export function AppPressable({
       {...pressableProps}
       disabled={isDisabled}
       style={({ pressed }) => [
+        isDisabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        isDisabled && styles.disabled,
       ]}
     />
   );

@@ -6,7 +6,11 @@ import { radii } from '../../theme/radii';
 import { getHitSlop, sizes, spacing } from '../../theme/spacing';
 import { AppPressable, type AppPressableProps } from './AppPressable';
 import { AppText } from './AppText';
-import { getControlColors, type ControlVariant } from './controlColors';
+import {
+  getControlColors,
+  getDisabledColors,
+  type ControlVariant,
+} from './controlColors';
 
 const SIZE_METRICS = {
   small: {
@@ -55,16 +59,20 @@ export function Button({
   icon: Icon,
   fontSize,
   isFigure,
+  isDisabled,
   style,
   ...pressableProps
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const { backgroundColor, contentColor } = getControlColors(variant, colors);
+  const { backgroundColor, contentColor } = isDisabled
+    ? getDisabledColors(variant, colors)
+    : getControlColors(variant, colors);
   const { minHeight, borderRadius, labelSize, iconSize } = SIZE_METRICS[size];
   return (
     <AppPressable
       hitSlop={getHitSlop(minHeight)}
       {...pressableProps}
+      isDisabled={isDisabled}
       onPress={() => onPress()}
       style={[
         styles.button,
@@ -96,6 +104,8 @@ const styles = StyleSheet.create({
     minWidth: sizes.touchTarget,
     paddingHorizontal: 14,
     paddingVertical: spacing.sm,
+    // A disabled button changes colour instead of fading, so that its label stays readable.
+    opacity: 1,
   },
   label: { flexShrink: 1 },
 });

@@ -43,7 +43,12 @@ export function EmptyState({
           {title}
         </AppText>
         {message ? (
-          <AppText weight="medium" tone={secondaryTone} align="center">
+          <AppText
+            weight="medium"
+            maxFontScale={1.6}
+            tone={secondaryTone}
+            align="center"
+          >
             {message}
           </AppText>
         ) : null}

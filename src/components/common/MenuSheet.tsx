@@ -27,7 +27,7 @@ export function MenuSheet({
 }: MenuSheetProps): ReactElement {
   const pendingItemRef = useRef<MenuItem | null>(null);
 
-  function handleItemPress(item: MenuItem): void {
+  function closeWithItem(item: MenuItem | null): void {
     pendingItemRef.current = item;
     onClose();
   }
@@ -39,14 +39,18 @@ export function MenuSheet({
   }
 
   return (
-    <Sheet {...sheetProps} onClose={onClose} onClosed={handleClosed}>
+    <Sheet
+      {...sheetProps}
+      onClose={() => closeWithItem(null)}
+      onClosed={handleClosed}
+    >
       <DividedList>
         {items.map(item => (
           <ListRow
             key={item.label}
             {...item}
             accessory={null}
-            onPress={() => handleItemPress(item)}
+            onPress={() => closeWithItem(item)}
           />
         ))}
       </DividedList>

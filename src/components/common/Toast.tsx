@@ -49,6 +49,7 @@ export function Toast({
       ]}
     >
       <Animated.View
+        pointerEvents="box-none"
         entering={FadeIn.duration(durations.fast)}
         style={[
           styles.toast,
@@ -99,7 +100,6 @@ const styles = StyleSheet.create({
     minHeight: 56,
     borderRadius: radii.button,
     borderWidth: 1,
-    pointerEvents: 'box-none',
   },
   message: {
     flex: 1,

@@ -45,3 +45,14 @@ export function getControlColors(
       return { contentColor: colors.textSecondary };
   }
 }
+
+export function getDisabledColors(
+  variant: ControlVariant,
+  colors: ThemeColors,
+): ControlColors {
+  const { backgroundColor } = getControlColors(variant, colors);
+  return {
+    backgroundColor: backgroundColor ? colors.raised : undefined,
+    contentColor: colors.textSecondary,
+  };
+}
