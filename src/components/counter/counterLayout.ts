@@ -1,0 +1,54 @@
+/** In dp from the card's top-left corner. */
+export interface TouchPoint {
+  x: number;
+  y: number;
+}
+
+export interface CounterLayout {
+  /** On a phone in landscape, the ring is beside the other content instead of between it. */
+  isRow: boolean;
+  bannerHeight: number;
+  ringSize: number;
+  barbellWidth: number;
+}
+
+const MAX_ROW_HEIGHT = 400;
+const MAX_RING_SIZE = 440;
+const MIN_RING_SIZE = 110;
+const MAX_BARBELL_WIDTH = 460;
+const BARBELL_ASPECT_RATIO = 0.3;
+const CARD_PADDING = 20;
+/** The set line and the hint, with their margins. */
+const TEXT_HEIGHT = 104;
+
+/** Gives the ring all the room that the card's other content leaves. */
+export function calculateCounterLayout(
+  width: number,
+  height: number,
+  textScale: number,
+): CounterLayout {
+  if (height < MAX_ROW_HEIGHT && width > height * 1.3) {
+    const ringSize = Math.min(height - 2 * CARD_PADDING, width * 0.4);
+    return {
+      isRow: true,
+      bannerHeight: 56,
+      ringSize,
+      barbellWidth: Math.min(width - ringSize - 4 * CARD_PADDING, height),
+    };
+  }
+  const bannerHeight = Math.min(88, Math.max(56, height * 0.14));
+  const barbellWidth = Math.min(
+    width - 2 * CARD_PADDING,
+    height * 0.56,
+    MAX_BARBELL_WIDTH,
+  );
+  const freeHeight =
+    height * 0.96 -
+    bannerHeight -
+    barbellWidth * BARBELL_ASPECT_RATIO -
+    TEXT_HEIGHT * textScale;
+  const ringSize = Math.round(
+    Math.max(MIN_RING_SIZE, Math.min(width * 0.8, freeHeight, MAX_RING_SIZE)),
+  );
+  return { isRow: false, bannerHeight, ringSize, barbellWidth };
+}

@@ -1,0 +1,133 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { NamedExercise } from '../../data/resolveExercise';
+import type { Goal } from '../../domain/goal';
+import {
+  calculateSetProgress,
+  listSetFractions,
+} from '../../domain/setProgress';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useLayout } from '../../hooks/useLayout';
+import { useTheme } from '../../hooks/useTheme';
+import { formatAmount } from '../../i18n/formatAmounts';
+import { sizes, spacing } from '../../theme/spacing';
+import { CategoryIcon } from '../artwork/CategoryIcon';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { DoneStamp } from '../common/DoneStamp';
+import { IconButton } from '../common/IconButton';
+import { SegmentedBar } from '../common/SegmentedBar';
+
+interface ExerciseProgressCardProps {
+  exercise: NamedExercise;
+  goal: Goal;
+  reps: number;
+  /** Replaces the set line while a timer is running or paused. */
+  timerText?: string;
+  isSelected: boolean;
+  onPress: () => void;
+  onOpenMenu: () => void;
+}
+
+export function ExerciseProgressCard({
+  exercise,
+  goal,
+  reps,
+  timerText,
+  isSelected,
+  onPress,
+  onOpenMenu,
+}: ExerciseProgressCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { isLargeText } = useLayout();
+  const { formatNumber } = useFormatters();
+  const { name, category, mode } = exercise;
+  const { currentSet, dailyTarget, isCompleted, plateCount } =
+    calculateSetProgress(reps, goal);
+  const setText = isCompleted
+    ? `${t('common.sets', { count: plateCount })} · ${formatAmount(t, mode, reps)}`
+    : t('counter.currentSet', { current: currentSet, total: goal.setsPerDay });
+  const progressText = isCompleted
+    ? t('common.doneStamp')
+    : t('counter.progress', {
+        reps,
+        target: formatAmount(t, mode, dailyTarget),
+      });
+
+  return (
+    <View>
+      <Card
+        aria-label={[name, progressText, timerText ?? setText].join(', ')}
+        aria-selected={isSelected}
+        isSelected={isSelected}
+        onPress={onPress}
+        onLongPress={onOpenMenu}
+        style={styles.card}
+      >
+        <View style={[styles.row, isLargeText && styles.column]}>
+          <CategoryIcon category={category} size={sizes.control} />
+          <View style={isLargeText ? styles.columnTexts : styles.rowTexts}>
+            <AppText variant="name" numberOfLines={isLargeText ? undefined : 2}>
+              {name}
+            </AppText>
+            <AppText
+              variant="caption"
+              tone={timerText ? 'accent' : 'textSecondary'}
+            >
+              {timerText ?? setText}
+            </AppText>
+          </View>
+          {isCompleted ? (
+            <View>
+              <DoneStamp size="small" />
+            </View>
+          ) : (
+            <AppText variant="value" isFigure>
+              {formatNumber(reps)}
+              <AppText variant="caption" tone="textSecondary">
+                {` / ${mode === 'timed' ? formatAmount(t, mode, dailyTarget) : formatNumber(dailyTarget)}`}
+              </AppText>
+            </AppText>
+          )}
+        </View>
+        <SegmentedBar
+          height={5}
+          segments={listSetFractions(reps, goal).map(fraction => ({
+            fraction,
+            color: colors.categories[category],
+          }))}
+        />
+      </Card>
+      <IconButton
+        icon={EllipsisVertical}
+        iconSize={20}
+        variant="secondaryText"
+        label={t('home.menu.open', { name })}
+        onPress={onOpenMenu}
+        style={styles.menuButton}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 10, paddingHorizontal: 14, paddingVertical: spacing.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingRight: spacing.xxl,
+  },
+  column: {
+    flexDirection: 'column',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    paddingRight: 0,
+  },
+  rowTexts: { flex: 1 },
+  columnTexts: { alignSelf: 'stretch' },
+  menuButton: { position: 'absolute', top: spacing.md, right: 0 },
+});

@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/spacing';
+import { AppText } from '../common/AppText';
+
+export const SUMMARY_ARTWORK_SIZE = 72;
+
+interface SummaryHeadingProps {
+  label: string;
+  title: string;
+  caption: string;
+  /** The ring or icon beside the text. */
+  children: ReactNode;
+}
+
+export function SummaryHeading({
+  label,
+  title,
+  caption,
+  children,
+}: SummaryHeadingProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      <View style={styles.texts}>
+        <AppText variant="label" tone="heroAccent">
+          {label}
+        </AppText>
+        <AppText variant="value">{title}</AppText>
+        <AppText variant="caption" tone="heroTextSecondary">
+          {caption}
+        </AppText>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1, gap: 1 },
+});

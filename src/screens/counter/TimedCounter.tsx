@@ -1,0 +1,62 @@
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CounterCard } from '../../components/counter/CounterCard';
+import { CounterControls } from '../../components/counter/CounterControls';
+import { TimeBanner } from '../../components/counter/TimeBanner';
+import { TimerButtons } from '../../components/counter/TimerButtons';
+import type { GoalRevision } from '../../domain/goal';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useStores } from '../../hooks/useStores';
+import { useCounterContent } from './useCounterContent';
+import { useTimerStatus } from './useTimerStatus';
+
+interface TimedCounterProps {
+  goal: GoalRevision;
+}
+
+export function TimedCounter({ goal }: TimedCounterProps): ReactElement {
+  const { exerciseId } = goal;
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  const { restTimerStore, timerStore } = useStores();
+  const { startTimer, pauseTimer, stopTimer } = timerStore.getState();
+  const { content, restSeconds, acceptsSingleTouches } = useCounterContent(
+    goal,
+    'timed',
+  );
+  const { timerState, elapsedSeconds } = useTimerStatus(exerciseId);
+
+  function handleStart(): void {
+    restTimerStore.getState().cancelRest();
+    void startTimer(exerciseId);
+  }
+
+  const card = (
+    <CounterCard
+      {...content}
+      banner={
+        <TimeBanner
+          icon={Timer}
+          seconds={elapsedSeconds}
+          isRunning={timerState === 'running'}
+        />
+      }
+      hint={
+        restSeconds === null
+          ? t(`timer.hints.${timerState}`)
+          : `${t('counter.rest')} ${formatDuration(restSeconds * 1000)}`
+      }
+    />
+  );
+  return (
+    <CounterControls card={card} areButtonsEnabled={acceptsSingleTouches}>
+      <TimerButtons
+        timerState={timerState}
+        onStart={handleStart}
+        onPause={() => void pauseTimer()}
+        onStop={() => void stopTimer(exerciseId)}
+      />
+    </CounterControls>
+  );
+}

@@ -1,0 +1,51 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ExerciseProgressCard } from '../../components/home/ExerciseProgressCard';
+import { getReps } from '../../domain/daySummary';
+import type { GoalRevision } from '../../domain/goal';
+import { useExerciseResolver } from '../../hooks/useExerciseResolver';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useStores } from '../../hooks/useStores';
+import { useStoreValue } from '../../hooks/useStoreValue';
+import { useTimerStatus } from '../counter/useTimerStatus';
+
+interface HomeExerciseCardProps {
+  goal: GoalRevision;
+  isSelected: boolean;
+  onOpen: (exerciseId: string) => void;
+  onOpenMenu: (exerciseId: string) => void;
+}
+
+/** Each card selects its own count, so that a rep or a tick renders one card. */
+export const HomeExerciseCard = memo(function HomeExerciseCard({
+  goal,
+  isSelected,
+  onOpen,
+  onOpenMenu,
+}: HomeExerciseCardProps): ReactElement {
+  const { exerciseId } = goal;
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  const exercise = useExerciseResolver()(exerciseId);
+  const reps = useStoreValue(useStores().activityStore, state =>
+    getReps(state.today.summary, exerciseId),
+  );
+  const { timerState, elapsedSeconds } = useTimerStatus(exerciseId);
+  return (
+    <ExerciseProgressCard
+      exercise={exercise}
+      goal={goal}
+      reps={reps}
+      timerText={
+        timerState === 'idle'
+          ? undefined
+          : t(`timer.status.${timerState}`, {
+              time: formatDuration(elapsedSeconds * 1000),
+            })
+      }
+      isSelected={isSelected}
+      onPress={() => onOpen(exerciseId)}
+      onOpenMenu={() => onOpenMenu(exerciseId)}
+    />
+  );
+});
