@@ -1,0 +1,133 @@
+import type { TorsoRow } from '../artwork/bodyStyles';
+import { shadeSkin } from '../artwork/palette';
+import { getArcsine, toRadians } from '../geometry/angles';
+import { getCyclicElement } from '../geometry/arrays';
+import { createEllipse } from '../geometry/outlines';
+import { addVector } from '../geometry/vectors';
+import { NECK_LENGTH, SPINE_FRACTIONS, SPINE_LENGTH } from '../solver/anatomy';
+import type { Bone, Trunk } from '../solver/solveTrunk';
+import { createBoneOutline, getRadius, type Section } from './boneOutlines';
+import { projectVector, type Scene } from './scene';
+import {
+  createSpanTransform,
+  createTransform,
+  getCrossComponent,
+  type Sprite,
+} from './sprite';
+
+/** A segment has one picture per step of rotation, and is scaled to the widths between. */
+const AZIMUTH_STEP = 30;
+/** Overlaps the next segment, so that a bend opens no gap. */
+const CAP_LENGTH = 7;
+const CROSS_SECTION_RADIUS = 15;
+const CROSS_SECTION_THRESHOLD = 0.45;
+
+/** `facing` is the component of the body's front along the sprite's y axis. */
+function getSection(row: TorsoRow, facing: number, start: number): Section {
+  const side = row[3] * Math.sqrt(Math.max(0, 1 - facing ** 2));
+  const front = Math.hypot(row[1] * facing, side);
+  const back = Math.hypot(row[2] * facing, side);
+  return {
+    x: (row[0] - start) * SPINE_LENGTH,
+    upper: facing > 0 ? front : back,
+    lower: facing > 0 ? back : front,
+  };
+}
+
+function getSegmentRows(scene: Scene, index: number): readonly TorsoRow[] {
+  const { pelvisRows, topRows } = scene.appearance.body;
+  const start = index > 1 ? getCyclicElement(SPINE_FRACTIONS, index) : 0;
+  const end = getCyclicElement(SPINE_FRACTIONS, index + 1);
+  return index === 0
+    ? pelvisRows
+    : topRows.filter(row => row[0] >= start && (row[0] <= end || end === 1));
+}
+
+function drawSegment(scene: Scene, bone: Bone, index: number): Sprite[] {
+  const startFraction = getCyclicElement(SPINE_FRACTIONS, index);
+  const endFraction = getCyclicElement(SPINE_FRACTIONS, index + 1);
+  const rows = getSegmentRows(scene, index);
+  const color = index === 0 ? scene.palette.bottom : scene.palette.top;
+  const end = projectVector(scene, bone.end);
+  const span = createSpanTransform(
+    projectVector(scene, bone.start),
+    end,
+    (endFraction - startFraction) * SPINE_LENGTH,
+  );
+
+  const forward = projectVector(scene, bone.basis.forward);
+  const facing = getCrossComponent(forward, span.angle);
+  const variant = Math.round(getArcsine(facing) / AZIMUTH_STEP);
+  const drawnFacing = Math.sin(toRadians(variant * AZIMUTH_STEP));
+  const endRow =
+    rows.find(row => row[0] === endFraction) ?? getCyclicElement(rows, -1);
+  const getEndRadius = (rowFacing: number): number =>
+    getRadius(getSection(endRow, rowFacing, 0));
+
+  // A segment that points at the viewer shows its cross-section.
+  const tilt = Math.abs(projectVector(scene, bone.basis.up)[2]);
+  const depthRadius = getEndRadius(Math.sqrt(Math.max(0, 1 - facing ** 2)));
+  return [
+    {
+      transform: {
+        ...span,
+        scaleY: getEndRadius(facing) / getEndRadius(drawnFacing),
+      },
+      variant,
+      createShapes: () => [
+        {
+          outline: createBoneOutline(
+            rows.map(row => getSection(row, drawnFacing, startFraction)),
+            index > 1 ? CAP_LENGTH : 0,
+            endFraction < 1 ? CAP_LENGTH : 0,
+          ),
+          color,
+        },
+      ],
+    },
+    {
+      transform: createTransform(
+        end,
+        span.angle,
+        (depthRadius * tilt) / CROSS_SECTION_RADIUS,
+        getEndRadius(facing) / CROSS_SECTION_RADIUS,
+      ),
+      isHidden: tilt < CROSS_SECTION_THRESHOLD,
+      createShapes: () => [
+        { outline: createEllipse(0, 0, CROSS_SECTION_RADIUS), color },
+      ],
+    },
+  ];
+}
+
+function drawNeck(scene: Scene, neck: Bone): Sprite {
+  const radius = scene.appearance.body.neckRadius;
+  return {
+    transform: createSpanTransform(
+      projectVector(scene, neck.start),
+      projectVector(scene, neck.end),
+      NECK_LENGTH,
+    ),
+    createShapes: () => [
+      {
+        outline: createBoneOutline([
+          { x: 2, upper: radius + 0.9, lower: radius + 0.9 },
+          { x: 5.5, upper: radius, lower: radius },
+          { x: NECK_LENGTH + 2, upper: radius, lower: radius },
+        ]),
+        color: shadeSkin(scene.palette.skin),
+      },
+    ],
+  };
+}
+
+export function drawTorso(scene: Scene, trunk: Trunk): Sprite[] {
+  const segments = trunk.spine.flatMap((bone, index) => {
+    const lift = index === trunk.spine.length - 1 ? trunk.shrug * 0.6 : 0;
+    const end = addVector(bone.end, bone.basis.up, lift);
+    return drawSegment(scene, { ...bone, end }, index);
+  });
+  const neck = drawNeck(scene, trunk.neck);
+  // From the front, the round base of the neck forms the neckline.
+  return scene.isFacingViewer ? [...segments, neck] : [neck, ...segments];
+}

@@ -1,0 +1,148 @@
+import type { Appearance } from '../artwork/appearance';
+import { createPalette, type Palette } from '../artwork/palette';
+import type { CameraAngles, Demonstration } from '../demonstration';
+import type { DrawableItem } from '../equipment/equipmentItem';
+import { expandEquipment } from '../equipment/expandEquipment';
+import { listSolids, type Solid } from '../equipment/furniture';
+import { getMean } from '../geometry/arrays';
+import {
+  rollBasis,
+  toLocalVector,
+  WORLD_BASIS,
+  yawBasis,
+  type Basis,
+} from '../geometry/basis';
+import { getDotProduct, type Vector } from '../geometry/vectors';
+import {
+  LIMBS,
+  type BodyPart,
+  type JointName,
+  type Limb,
+} from '../solver/anatomy';
+import type { Skeleton } from '../solver/solveSkeleton';
+
+/** Everything about a picture that stays the same in all of its frames. */
+export interface Scene {
+  /** `forward` is the picture's x axis, `up` its y axis, and `right` points at the viewer. */
+  camera: Basis;
+  appearance: Appearance;
+  palette: Palette;
+  sidePalettes: Record<Limb['side'], Palette>;
+  /** 1 or -1 when the figure shows its right or left side, and 0 otherwise. */
+  profileSign: number;
+  isFacingViewer: boolean;
+  /** From back to front. */
+  partOrder: BodyPart[];
+  equipment: DrawableItem[];
+  solids: Solid[];
+}
+
+/** The side view is slightly oblique, so that far limbs show behind near ones. */
+const NAMED_VIEWS = {
+  side: { yaw: 6 },
+  front: { yaw: 90 },
+  back: { yaw: -90 },
+  top: { yaw: 0, pitch: 90 },
+} satisfies Record<string, CameraAngles>;
+const PROFILE_THRESHOLD = 0.6;
+const FAR_SIDE_SHADOW = 0.25;
+/** From the front, a limb covers the torso unless it is this far behind it. */
+const DEPTH_BIAS = { arm: 16, leg: 8 };
+
+function createCamera({ view = 'side' }: Demonstration): Basis {
+  const { yaw, pitch = 0 }: CameraAngles =
+    typeof view === 'string' ? NAMED_VIEWS[view] : view;
+  return rollBasis(yawBasis(WORLD_BASIS, -yaw), -pitch);
+}
+
+/** The picture's x and y, and the distance toward the viewer. */
+export function projectVector(scene: Scene, vector: Vector): Vector {
+  return toLocalVector(scene.camera, vector);
+}
+
+/** Positive where the limb covers the torso. `sideness` is 1 in a pure profile. */
+function getLimbDepth(
+  limb: Limb,
+  getJointDepth: (joint: JointName) => number,
+  sideness: number,
+): number {
+  const chestDepth = getJointDepth('chest');
+  const parentDepth = limb.isArm ? chestDepth : getJointDepth('hip');
+  if (sideness > PROFILE_THRESHOLD) {
+    return getJointDepth(limb.rootJoint) - parentDepth;
+  }
+  const joints = [limb.rootJoint, limb.middleJoint, limb.endJoint];
+  const bias =
+    DEPTH_BIAS[limb.isArm ? 'arm' : 'leg'] * (1 - sideness / PROFILE_THRESHOLD);
+  return (
+    getMean(joints.map(getJointDepth)) -
+    Math.max(parentDepth, chestDepth) +
+    bias
+  );
+}
+
+function sortParts(
+  getJointDepth: (joint: JointName) => number,
+  sideness: number,
+): BodyPart[] {
+  const trunkParts: BodyPart[] = ['torso', 'head'];
+  const limbGroups = LIMBS.map(limb => ({
+    parts: limb.isArm
+      ? [limb.upperPart, limb.lowerPart]
+      : [limb.lowerPart, limb.upperPart],
+    depth: getLimbDepth(limb, getJointDepth, sideness),
+  }));
+  return [{ parts: trunkParts, depth: 0 }, ...limbGroups]
+    .sort((first, second) => first.depth - second.depth)
+    .flatMap(group => group.parts);
+}
+
+/** `skeletons` are the poses that the ground and the drawing order must suit. */
+export function createScene(
+  demonstration: Demonstration,
+  appearance: Appearance,
+  skeletons: readonly Skeleton[],
+): Scene {
+  const { backParts = [], frontParts = [] } = demonstration;
+  const { complexion, topColor } = appearance;
+  const camera = createCamera(demonstration);
+  const getMeanDepth = (getVector: (skeleton: Skeleton) => Vector): number =>
+    getMean(
+      skeletons.map(skeleton =>
+        getDotProduct(getVector(skeleton), camera.right),
+      ),
+    );
+
+  const rightDepth = getMeanDepth(({ trunk }) => trunk.chest.basis.right);
+  const profileSign =
+    Math.abs(rightDepth) > PROFILE_THRESHOLD ? Math.sign(rightDepth) : 0;
+  const palette = createPalette(complexion, topColor, 0);
+  const farPalette = createPalette(
+    complexion,
+    topColor,
+    FAR_SIDE_SHADOW * rightDepth ** 2,
+  );
+  const sortedParts = sortParts(
+    joint => getMeanDepth(({ joints }) => joints[joint].position),
+    Math.abs(rightDepth),
+  ).filter(part => !backParts.includes(part) && !frontParts.includes(part));
+
+  return {
+    camera,
+    appearance: {
+      ...appearance,
+      isBarefoot: demonstration.isBarefoot ?? appearance.isBarefoot,
+    },
+    palette,
+    sidePalettes: {
+      right: profileSign < 0 ? farPalette : palette,
+      left: profileSign > 0 ? farPalette : palette,
+    },
+    profileSign,
+    isFacingViewer:
+      getMeanDepth(({ trunk }) => trunk.chest.basis.forward) > 0.5,
+    partOrder: [...backParts, ...sortedParts, ...frontParts],
+    equipment: expandEquipment(demonstration, skeletons),
+    solids: listSolids(demonstration.equipment),
+  };
+}

@@ -1,0 +1,162 @@
+import { addVector, getDirection, type Vector } from '../geometry/vectors';
+import type {
+  Bar,
+  EquipmentItem,
+  Furniture,
+  Platform,
+  Polygon,
+  Primitive,
+} from './equipmentItem';
+
+/** An axis-aligned box that can carry the figure. */
+export interface Solid {
+  minimum: Vector;
+  maximum: Vector;
+}
+
+const PAD_THICKNESS = 7;
+const DEFAULT_DEPTH = { box: 56, bench: 30 };
+const CHAIR_SEAT = { width: 42, height: 45, depth: 44 };
+const SIDE_SIGNS = [-1, 1];
+
+function getSolid(platform: Platform): Solid {
+  const { type, x, width, height, depth = DEFAULT_DEPTH[type] } = platform;
+  const z = platform.z ?? 0;
+  return {
+    minimum: [x, type === 'box' ? 0 : height - PAD_THICKNESS, z - depth / 2],
+    maximum: [x + width, height, z + depth / 2],
+  };
+}
+
+function listPlatforms(item: EquipmentItem): Platform[] {
+  switch (item.type) {
+    case 'box':
+    case 'bench':
+      return [item];
+    case 'chair':
+      return [{ type: 'bench', x: item.x, ...CHAIR_SEAT }];
+    case 'inclineBench':
+      return [{ type: 'bench', x: item.x, width: 38, height: item.height }];
+    case 'stairs':
+      return Array.from({ length: item.stepCount }, (_, index) => ({
+        type: 'box',
+        x: item.x + index * item.run,
+        width: (item.stepCount - index) * item.run,
+        height: (index + 1) * item.rise,
+      }));
+    default:
+      return [];
+  }
+}
+
+export function listSolids(items: readonly EquipmentItem[] = []): Solid[] {
+  return items.flatMap(listPlatforms).map(getSolid);
+}
+
+export function createBlock({ minimum, maximum }: Solid): Polygon {
+  const z = (minimum[2] + maximum[2]) / 2;
+  return {
+    type: 'polygon',
+    points: [
+      [minimum[0], minimum[1], z],
+      [maximum[0], minimum[1], z],
+      [maximum[0], maximum[1], z],
+      [minimum[0], maximum[1], z],
+    ],
+    depth: maximum[2] - minimum[2],
+    material: 'pad',
+  };
+}
+
+function createPost(x: number, height: number, z: number, base = 2): Bar {
+  return { type: 'bar', from: [x, base, z], to: [x, height, z], width: 4.5 };
+}
+
+function expandPlatform(platform: Platform): Primitive[] {
+  const { x, width, height } = platform;
+  const solid = getSolid(platform);
+  const { minimum, maximum } = solid;
+  if (platform.type === 'box') {
+    return [
+      { ...createBlock(solid), material: 'frame' },
+      createBlock({ minimum: [x, height - 4, minimum[2]], maximum }),
+    ];
+  }
+  const legs = [x + 6, x + width - 6].flatMap(legX =>
+    [minimum[2] + 4, maximum[2] - 4].map(z => createPost(legX, height - 5, z)),
+  );
+  return [...legs, { ...createBlock(solid), cornerRadius: 3 }];
+}
+
+function createBackrest(x: number, height: number, angle: number): Primitive[] {
+  const direction = getDirection(180 - angle);
+  const hinge = addVector(
+    [x, height, 0],
+    getDirection(270 - angle),
+    PAD_THICKNESS / 2,
+  );
+  const center = addVector(hinge, direction, 40);
+  return [
+    createPost(center[0], center[1], 0),
+    {
+      type: 'rectangle',
+      at: center,
+      width: 84,
+      height: PAD_THICKNESS,
+      angle: -angle,
+      depth: DEFAULT_DEPTH.bench,
+      cornerRadius: 3,
+      material: 'pad',
+    },
+  ];
+}
+
+function expandFrame(item: Furniture): Primitive[] {
+  const { x } = item;
+  switch (item.type) {
+    case 'chair':
+      return [
+        ...SIDE_SIGNS.map(sign => createPost(x - 1, 84, sign * 18, 41)),
+        createBlock({ minimum: [x - 3, 62, -22], maximum: [x, 90, 22] }),
+      ];
+    case 'inclineBench':
+      return createBackrest(x, item.height, item.angle);
+    case 'wall': {
+      const farX = x + (x < 0 ? -7 : 7);
+      return [
+        createBlock({
+          minimum: [Math.min(x, farX), 0, 0],
+          maximum: [Math.max(x, farX), item.height ?? 190, 0],
+        }),
+      ];
+    }
+    case 'pullUpBar':
+      return [
+        ...SIDE_SIGNS.map(sign => createPost(x, item.height + 6, sign * 62)),
+        {
+          type: 'bar',
+          from: [x, item.height, -66],
+          to: [x, item.height, 66],
+          material: 'metal',
+        },
+      ];
+    case 'dipBars':
+      return SIDE_SIGNS.flatMap<Primitive>(sign => [
+        createPost(x - 36, item.height, sign * 25),
+        createPost(x + 36, item.height, sign * 25),
+        {
+          type: 'bar',
+          from: [x - 44, item.height, sign * 25],
+          to: [x + 44, item.height, sign * 25],
+          material: 'metal',
+          layer: sign > 0 ? 'rightForearm' : 'back',
+        },
+      ]);
+    default:
+      return [];
+  }
+}
+
+export function expandFurniture(item: Furniture): Primitive[] {
+  return [...expandFrame(item), ...listPlatforms(item).flatMap(expandPlatform)];
+}
