@@ -1,0 +1,60 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  findDemonstration,
+  getExerciseAppearance,
+} from '../../data/demonstrations/findDemonstration';
+import type { ExerciseCategory } from '../../domain/exercise';
+import { AnimatedFigure } from './AnimatedFigure';
+import { StillFigures } from './StillFigures';
+import { useIsDemonstrationAnimated } from './useIsDemonstrationAnimated';
+
+interface ExerciseDemonstrationProps {
+  exerciseId: string;
+  category: ExerciseCategory;
+  isPlaying: boolean;
+  height: number;
+  accessibilityLabel: string;
+}
+
+/** Fills its parent's width. Renders nothing for an exercise without a demonstration. */
+export function ExerciseDemonstration({
+  exerciseId,
+  category,
+  isPlaying,
+  height,
+  accessibilityLabel,
+}: ExerciseDemonstrationProps): ReactElement | null {
+  const isAnimated = useIsDemonstrationAnimated(exerciseId);
+  const appearance = useMemo(
+    () => getExerciseAppearance(exerciseId, category),
+    [exerciseId, category],
+  );
+  const demonstration = findDemonstration(exerciseId);
+  if (!demonstration) {
+    return null;
+  }
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={accessibilityLabel}
+      style={[styles.container, { height }]}
+    >
+      {isAnimated ? (
+        <AnimatedFigure
+          key={exerciseId}
+          demonstration={demonstration}
+          appearance={appearance}
+          isPlaying={isPlaying}
+        />
+      ) : (
+        <StillFigures demonstration={demonstration} appearance={appearance} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignSelf: 'stretch' },
+});
