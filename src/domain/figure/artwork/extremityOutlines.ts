@@ -3,7 +3,7 @@ import type { Palette } from './palette';
 
 export type PaintedOutlines = readonly (readonly [keyof Palette, Outline])[];
 
-export interface Footwear {
+interface Footwear {
   /** In profile, about the ankle. */
   side: PaintedOutlines;
   /** In profile, about the ball of the foot. */

@@ -11,7 +11,7 @@ import { listBodyClearances } from './bodyClearances';
 import { measureJointAngles } from './jointLimits';
 import type { CheckName, Measurement } from './measurement';
 
-export interface Violation {
+interface Violation {
   check: CheckName;
   message: string;
 }
