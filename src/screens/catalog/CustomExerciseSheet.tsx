@@ -1,0 +1,124 @@
+import {
+  useImperativeHandle,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CategoryChips } from '../../components/catalog/CategoryChips';
+import { CustomNameField } from '../../components/catalog/CustomNameField';
+import { Button } from '../../components/common/Button';
+import { SectionLabel } from '../../components/common/SectionLabel';
+import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { Sheet } from '../../components/common/Sheet';
+import {
+  EXERCISE_MODES,
+  type ExerciseCategory,
+  type ExerciseMode,
+} from '../../domain/exercise';
+import { useStores } from '../../hooks/useStores';
+import { spacing } from '../../theme/spacing';
+import { useCustomName } from './useCustomName';
+
+export interface CustomExerciseSheetHandle {
+  /** Without `initialName`, a draft that was closed unfinished continues unchanged. */
+  openSheet: (initialCategory: ExerciseCategory, initialName?: string) => void;
+}
+
+interface CustomExerciseSheetProps {
+  ref: Ref<CustomExerciseSheetHandle>;
+  onCreated: (category: ExerciseCategory) => void;
+  /** Called after the sheet has closed, with the created exercise or the linked duplicate. */
+  onOpenExercise: (exerciseId: string) => void;
+}
+
+export function CustomExerciseSheet({
+  ref,
+  onCreated,
+  onOpenExercise,
+}: CustomExerciseSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { exerciseStore } = useStores();
+  const { fieldProps, validateName } = useCustomName();
+  const [isVisible, setIsVisible] = useState(false);
+  const [category, setCategory] = useState<ExerciseCategory>('upperBody');
+  const [mode, setMode] = useState<ExerciseMode>('reps');
+  const [pendingExerciseId, setPendingExerciseId] = useState<string>();
+
+  useImperativeHandle(ref, () => ({
+    openSheet: (initialCategory, initialName) => {
+      if (fieldProps.text === '') {
+        setCategory(initialCategory);
+        setMode('reps');
+      }
+      fieldProps.onChangeText(initialName ?? fieldProps.text);
+      setIsVisible(true);
+    },
+  }));
+
+  function closeSheet(nextExerciseId?: string): void {
+    setPendingExerciseId(nextExerciseId);
+    setIsVisible(false);
+  }
+
+  function handleContinue(): void {
+    const name = validateName();
+    if (name !== undefined) {
+      closeSheet(
+        exerciseStore.getState().createCustomExercise({ name, category, mode }),
+      );
+      fieldProps.onChangeText('');
+      onCreated(category);
+    }
+  }
+
+  function handleClosed(): void {
+    if (pendingExerciseId !== undefined) {
+      onOpenExercise(pendingExerciseId);
+    }
+  }
+
+  return (
+    <Sheet
+      title={t('catalog.custom.title')}
+      isVisible={isVisible}
+      onClose={() => closeSheet()}
+      onClosed={handleClosed}
+      footer={<Button label={t('common.continue')} onPress={handleContinue} />}
+    >
+      <CustomNameField {...fieldProps} onOpenDuplicate={closeSheet} />
+      <SectionLabel label={t('catalog.custom.category')} />
+      <View
+        role="radiogroup"
+        aria-label={t('catalog.custom.category')}
+        style={styles.categories}
+      >
+        <CategoryChips
+          chipRole="radio"
+          selectedCategory={category}
+          onSelect={setCategory}
+        />
+      </View>
+      <SegmentedControl
+        label={t('catalog.custom.mode')}
+        options={EXERCISE_MODES.map(value => ({
+          value,
+          label: t(`catalog.custom.modes.${value}`),
+        }))}
+        value={mode}
+        onChange={setMode}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  categories: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    rowGap: spacing.md,
+    paddingBottom: spacing.xs,
+  },
+});

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DemonstrationCard } from '../../components/catalog/DemonstrationCard';
+import { InstructionList } from '../../components/catalog/InstructionList';
+import { StepNumber } from '../../components/catalog/StepNumber';
+import { Button } from '../../components/common/Button';
+import { DetailHeader } from '../../components/common/DetailHeader';
+import { ScreenFooter } from '../../components/common/ScreenFooter';
+import { ScrollContent } from '../../components/common/ScrollContent';
+import type { BuiltInExercise } from '../../data/catalog/builtInExercises';
+import {
+  getBuiltInName,
+  getEquipmentName,
+  getHowTo,
+} from '../../data/catalog/exerciseText';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useTheme } from '../../hooks/useTheme';
+import { useActiveGoal } from '../counter/useActiveGoal';
+
+interface HowToPaneProps {
+  exercise: BuiltInExercise;
+  /** Omit it in the Catalog's detail pane. */
+  onBack?: () => void;
+}
+
+export function HowToPane({ exercise, onBack }: HowToPaneProps): ReactElement {
+  const { id: exerciseId, category, equipment, mode } = exercise;
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const language = useLanguage();
+  const isAdded = useActiveGoal(exerciseId) !== undefined;
+  const { steps, keyPoints } = useMemo(
+    () => getHowTo(exerciseId, language),
+    [exerciseId, language],
+  );
+  const subtitle = [
+    t(`categories.${category}`),
+    getEquipmentName(equipment, language),
+    mode === 'timed' && t('catalog.timed'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <>
+      <DetailHeader
+        title={getBuiltInName(exerciseId, language)}
+        subtitle={subtitle}
+        onBack={onBack}
+      />
+      <ScrollContent>
+        <DemonstrationCard exercise={exercise} />
+        <InstructionList
+          title={t('catalog.howTo.steps')}
+          instructions={steps}
+          renderMarker={index => (
+            <StepNumber
+              stepNumber={index + 1}
+              color={colors.categories[category]}
+            />
+          )}
+        />
+        <InstructionList
+          title={t('catalog.howTo.keyPoints')}
+          instructions={keyPoints}
+          renderMarker={() => <Check color={colors.accent} size={20} />}
+        />
+      </ScrollContent>
+      <ScreenFooter>
+        <Button
+          label={t(isAdded ? 'home.menu.editGoal' : 'catalog.howTo.add')}
+          variant={isAdded ? 'tint' : 'primary'}
+          onPress={() => navigation.navigate('GoalEdit', { exerciseId })}
+        />
+      </ScreenFooter>
+    </>
+  );
+}
