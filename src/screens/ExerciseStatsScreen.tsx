@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
-import { DetailHeader } from '../components/common/DetailHeader';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { Screen } from '../components/common/Screen';
 import type { RootScreenProps } from '../navigation/routes';
 import { useReturnToList } from '../navigation/useReturnToList';
+import { DaySheetProvider } from './day/DaySheetProvider';
+import { ExerciseStatsPane } from './stats/ExerciseStatsPane';
 
 export function ExerciseStatsScreen({
   navigation,
@@ -10,9 +11,21 @@ export function ExerciseStatsScreen({
 }: RootScreenProps<'ExerciseStats'>): ReactElement {
   const { exerciseId } = route.params;
   useReturnToList('Stats', exerciseId);
+
+  // iOS 26 swipes back from anywhere, which would take horizontal drags from the charts.
+  useLayoutEffect(
+    () => navigation.setOptions({ fullScreenGestureEnabled: false }),
+    [navigation],
+  );
+
   return (
-    <Screen>
-      <DetailHeader title={exerciseId} onBack={() => navigation.goBack()} />
+    <Screen hasReadableWidth>
+      <DaySheetProvider>
+        <ExerciseStatsPane
+          exerciseId={exerciseId}
+          onBack={() => navigation.goBack()}
+        />
+      </DaySheetProvider>
     </Screen>
   );
 }

@@ -1,0 +1,37 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ChartBar } from './chartLayout';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
+
+interface AccessibleBarsProps {
+  bars: readonly ChartBar[];
+  onSelect: (barKey: string) => void;
+}
+
+/** One invisible column per bar, which a screen reader reads and activates. */
+export const AccessibleBars = memo(function AccessibleBarColumns({
+  bars,
+  onSelect,
+}: AccessibleBarsProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      {bars.map(({ key, title, valueText }) => (
+        <View
+          key={key}
+          accessible
+          role="img"
+          aria-label={`${title}, ${valueText}`}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={() => onSelect(key)}
+          style={styles.column}
+        />
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row' },
+  column: { flex: 1 },
+});

@@ -1,0 +1,50 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/common/AppText';
+import { BarChart } from '../../components/stats/BarChart';
+import { getLocalTime } from '../../domain/localTime';
+import { findPeakIndex, sumValues } from '../../domain/statistics/histogram';
+import type { OverallStats } from '../../domain/statistics/overallStats';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useServices } from '../../hooks/useServices';
+import { useOpenDaySheet } from '../day/DaySheetProvider';
+import { createHourBars } from './chartBars';
+
+interface TodayChartProps {
+  /** For the `today` range. */
+  stats: OverallStats;
+}
+
+export function TodayChart({
+  stats: { repsByHour, totalReps, startDate },
+}: TodayChartProps): ReactElement {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const { clock } = useServices();
+  const openDaySheet = useOpenDaySheet();
+  const bars = useMemo(
+    () => createHourBars(repsByHour, { t, formatters, mode: 'reps' }),
+    [formatters, repsByHour, t],
+  );
+  const manualReps = totalReps - sumValues(repsByHour);
+  return (
+    <>
+      {manualReps > 0 && (
+        <AppText variant="caption" tone="textSecondary">
+          {t('stats.manualAmount', {
+            amount: t('common.reps', { count: manualReps }),
+          })}
+        </AppText>
+      )}
+      <BarChart
+        label={t('stats.repsPerHour')}
+        bars={bars}
+        defaultIndex={
+          findPeakIndex(repsByHour) ??
+          getLocalTime(clock.getNow(), clock.getTimeZone()).hour
+        }
+        onOpenDay={() => openDaySheet(startDate)}
+      />
+    </>
+  );
+}
