@@ -21,6 +21,8 @@ export function DoneStamp({ size }: DoneStampProps): ReactElement {
       style={[
         styles.stamp,
         isLarge && styles.outerFrame,
+        // An opaque fill keeps the text readable where the stamp overlaps the ring.
+        isLarge && { backgroundColor: colors.heroGradient[1] },
         { borderColor: color },
       ]}
     >

@@ -14,9 +14,6 @@ import { CountRing } from './CountRing';
 import { FloatingAmount } from './FloatingAmount';
 import { SetStatus } from './SetStatus';
 
-/** The card does not scroll, and the count matters more than its captions. */
-const MAX_TEXT_SCALE = 1.3;
-
 export interface CounterDisplayContent {
   reps: number;
   goal: Goal;
@@ -48,8 +45,8 @@ export function CounterDisplay({
   width,
   height,
 }: CounterDisplayProps): ReactElement {
-  const textScale = Math.min(useFontScale(), MAX_TEXT_SCALE);
-  const { isRow, bannerHeight, ringSize, barbellWidth } =
+  const fontScale = useFontScale();
+  const { isRow, bannerHeight, ringSize, barbellWidth, maxFontScale } =
     calculateCounterLayout(width, height, textScale);
   const progress = calculateSetProgress(reps, goal);
   const bannerSlot = (
@@ -60,7 +57,7 @@ export function CounterDisplay({
       variant="caption"
       tone="heroTextSecondary"
       align="center"
-      maxFontScale={MAX_TEXT_SCALE}
+      maxFontScale={maxFontScale}
       numberOfLines={2}
     >
       {hint}
@@ -99,7 +96,7 @@ export function CounterDisplay({
           setCount={goal.setsPerDay}
           mode={mode}
           fontSize={Math.max(15, Math.min(24, ringSize / 14))}
-          maxFontScale={MAX_TEXT_SCALE}
+          maxFontScale={maxFontScale}
         />
         <Barbell
           plateThemeId={plateThemeId}

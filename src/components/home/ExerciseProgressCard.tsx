@@ -85,12 +85,14 @@ export function ExerciseProgressCard({
               <DoneStamp size="small" />
             </View>
           ) : (
-            <AppText variant="value" isFigure>
-              {formatNumber(reps)}
+            <View style={styles.count}>
+              <AppText variant="value" isFigure>
+                {formatNumber(reps)}
+              </AppText>
               <AppText variant="caption" tone="textSecondary">
                 {` / ${mode === 'timed' ? formatAmount(t, mode, dailyTarget) : formatNumber(dailyTarget)}`}
               </AppText>
-            </AppText>
+            </View>
           )}
         </View>
         <SegmentedBar
@@ -127,6 +129,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingRight: 0,
   },
+  count: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
   rowTexts: { flex: 1 },
   columnTexts: { alignSelf: 'stretch' },
   menuButton: { position: 'absolute', top: spacing.md, right: 0 },

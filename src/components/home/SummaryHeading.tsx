@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme/spacing';
 import { AppText } from '../common/AppText';
 
@@ -19,13 +20,20 @@ export function SummaryHeading({
   caption,
   children,
 }: SummaryHeadingProps): ReactElement {
+  const { isCompact } = useLayout();
   return (
     <View style={styles.row}>
       <View style={styles.texts}>
-        <AppText variant="label" tone="heroAccent">
+        <AppText variant="label" tone="heroAccent" maxFontScale={1.3}>
           {label}
         </AppText>
-        <AppText variant="value">{title}</AppText>
+        <AppText
+          variant="value"
+          fontSize={isCompact ? 21 : undefined}
+          maxFontScale={1.25}
+        >
+          {title}
+        </AppText>
         <AppText variant="caption" tone="heroTextSecondary">
           {caption}
         </AppText>
