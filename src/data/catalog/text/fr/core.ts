@@ -40,7 +40,7 @@ export const CORE_TEXT: CategoryText<'core'> = {
       ],
       keyPoints: [
         'Relâchez la position dès que le bassin s’affaisse.',
-        'Appuyez sur Pause pour récupérer. Le temps se cumule : trois fois 20 secondes font une minute.',
+        'Appuyez sur Pause pour récupérer. Le temps de maintien se cumule : trois fois 20 secondes font une minute.',
       ],
     },
     crunches: {
@@ -84,7 +84,7 @@ export const CORE_TEXT: CategoryText<'core'> = {
       ],
       keyPoints: [
         'Posez le genou du dessous pour une version plus facile.',
-        'Chronométrez un côté par série. Appuyez sur Pause pour récupérer : le temps se cumule.',
+        'Chronométrez un côté par série. Appuyez sur Pause pour récupérer : le temps de maintien se cumule.',
       ],
     },
     'bicycle-crunches': {
@@ -194,7 +194,7 @@ export const CORE_TEXT: CategoryText<'core'> = {
       ],
       keyPoints: [
         'Si le bas du dos décolle, pliez les genoux et ramenez les bras devant vous.',
-        'Tenez 15 secondes à la fois, puis appuyez sur Pause. Le temps se cumule.',
+        'Tenez 15 secondes à la fois, puis appuyez sur Pause. Le temps de maintien se cumule.',
       ],
     },
     'heel-touches': {
@@ -293,7 +293,7 @@ export const CORE_TEXT: CategoryText<'core'> = {
       ],
       keyPoints: [
         'Gardez les genoux sous les hanches et le bassin bas.',
-        'Appuyez sur Pause dès que vous posez les genoux. Le temps tenu se cumule.',
+        'Appuyez sur Pause dès que vous posez les genoux. Le temps de maintien se cumule.',
       ],
     },
     'reverse-plank': {
@@ -304,7 +304,7 @@ export const CORE_TEXT: CategoryText<'core'> = {
       ],
       keyPoints: [
         'Ne laissez pas la tête tomber en arrière ; pliez les genoux si besoin.',
-        'Quand le bassin descend, appuyez sur Pause et récupérez. Le temps se cumule.',
+        'Quand le bassin descend, appuyez sur Pause et récupérez. Le temps de maintien se cumule.',
       ],
     },
     'pallof-press': {
@@ -337,7 +337,7 @@ export const CORE_TEXT: CategoryText<'core'> = {
       ],
       keyPoints: [
         'Commencez genoux groupés, puis tendez une jambe à la fois.',
-        'Dix secondes, c’est déjà bien. Appuyez sur Pause entre les essais : le temps se cumule.',
+        'Dix secondes, c’est déjà bien. Appuyez sur Pause entre les essais : le temps de maintien se cumule.',
       ],
     },
   }),

@@ -85,7 +85,7 @@ export const UPPER_BODY_TEXT: CategoryText<'upperBody'> = {
       ],
       keyPoints: [
         'Gardez la pointe des pieds sur une box si les épaules tirent.',
-        'Commencez par 15 secondes, puis appuyez sur Pause pour récupérer. Le temps se cumule.',
+        'Commencez par 15 secondes, puis appuyez sur Pause pour récupérer. Le temps de maintien se cumule.',
       ],
     },
     'bench-dips': {
@@ -333,7 +333,7 @@ export const UPPER_BODY_TEXT: CategoryText<'upperBody'> = {
       ],
       keyPoints: [
         'À éviter en cas d’hypertension, de glaucome ou de douleur aux poignets.',
-        'Tenez 10 à 20 secondes, puis appuyez sur Pause. Le temps se cumule d’un essai à l’autre.',
+        'Tenez 10 à 20 secondes, redescendez et appuyez sur Pause. Le temps de maintien se cumule.',
       ],
     },
     'muscle-ups': {

@@ -51,7 +51,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
       ],
       keyPoints: [
         'Pliez les genoux : mieux vaut un dos long que des jambes tendues.',
-        'Appuyez sur Pause pour vous reposer en posture de l’enfant. Le temps se cumule.',
+        'Appuyez sur Pause pour vous reposer en posture de l’enfant. Le temps de maintien se cumule.',
       ],
     },
     'childs-pose': {
@@ -84,7 +84,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
       ],
       keyPoints: [
         'Montez à la force du dos et redescendez un peu en cas de pincement.',
-        'Après quelques respirations, appuyez sur Pause et reposez-vous. Le temps se cumule.',
+        'Après quelques respirations, appuyez sur Pause et reposez-vous. Le temps de maintien se cumule.',
       ],
     },
     'warrior-1': {
@@ -95,7 +95,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
       ],
       keyPoints: [
         'Rapprochez les pieds si le talon arrière décolle.',
-        'Chronométrez un côté par série. Appuyez sur Pause si les jambes fatiguent : le temps se cumule.',
+        'Chronométrez un côté par série. Appuyez sur Pause si les jambes fatiguent : le temps de maintien se cumule.',
       ],
     },
     'warrior-2': {
@@ -106,7 +106,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
       ],
       keyPoints: [
         'Gardez le buste au centre et le genou dans l’axe des orteils.',
-        'Faites une série par côté. Appuyez sur Pause pour récupérer : le temps se cumule.',
+        'Faites une série par côté. Appuyez sur Pause pour récupérer : le temps de maintien se cumule.',
       ],
     },
     'tree-pose': {
@@ -174,7 +174,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
       ],
       keyPoints: [
         'Rentrez les côtes pour ne pas trop cambrer.',
-        'Quand les cuisses fatiguent, relevez-vous et appuyez sur Pause. Le temps se cumule.',
+        'Quand les cuisses fatiguent, relevez-vous et appuyez sur Pause. Le temps de maintien se cumule.',
       ],
     },
     'bridge-pose': {
@@ -186,7 +186,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
       ],
       keyPoints: [
         'Regardez le plafond et ne tournez pas la tête.',
-        'Appuyez sur Pause entre les montées. Le temps se cumule : deux fois 30 secondes font une minute.',
+        'Appuyez sur Pause entre les montées. Le temps de maintien se cumule : deux fois 30 secondes font une minute.',
       ],
     },
     'seated-forward-fold': {
@@ -219,7 +219,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
       ],
       keyPoints: [
         'Reprenez vos cuisses en main si le dos commence à s’arrondir.',
-        'Tenez cinq respirations, puis appuyez sur Pause et reposez-vous. Le temps se cumule.',
+        'Tenez cinq respirations, puis appuyez sur Pause et reposez-vous. Le temps de maintien se cumule.',
       ],
     },
     'upward-dog': {
@@ -230,7 +230,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
       ],
       keyPoints: [
         'Gardez les épaules au-dessus des poignets et préférez le cobra en cas de mal de dos.',
-        'Tenez quelques respirations à la fois, puis appuyez sur Pause. Le temps se cumule.',
+        'Tenez quelques respirations à la fois, puis appuyez sur Pause. Le temps de maintien se cumule.',
       ],
     },
     'warrior-3': {
@@ -241,7 +241,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
       ],
       keyPoints: [
         'Gardez les hanches à la même hauteur, mains contre un mur si besoin.',
-        'Partagez chaque minute entre les deux jambes. Appuyez sur Pause pour changer : le temps se cumule.',
+        'Partagez chaque minute entre les deux jambes. Appuyez sur Pause pour changer : le temps de maintien se cumule.',
       ],
     },
     'extended-side-angle': {
@@ -252,7 +252,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
       ],
       keyPoints: [
         'Ancrez le pied arrière au lieu de vous affaisser sur l’avant-bras.',
-        'Faites un côté par série, en appuyant sur Pause si besoin. Le temps se cumule.',
+        'Faites un côté par série, en appuyant sur Pause si besoin. Le temps de maintien se cumule.',
       ],
     },
     'supine-twist': {
@@ -286,7 +286,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
       ],
       keyPoints: [
         'Gardez la nuque longue. Évitez cette posture si vous avez mal au dos ou au cou.',
-        'Restez environ 20 secondes, puis appuyez sur Pause. Le temps se cumule.',
+        'Restez environ 20 secondes, puis appuyez sur Pause. Le temps de maintien se cumule.',
       ],
     },
     'bow-pose': {
@@ -297,7 +297,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
       ],
       keyPoints: [
         'À éviter en cas de grossesse ou de douleur au dos ou aux épaules.',
-        'Relâchez après quelques respirations et appuyez sur Pause. Le temps se cumule.',
+        'Relâchez après quelques respirations et appuyez sur Pause. Le temps de maintien se cumule.',
       ],
     },
     'legs-up-the-wall': {
