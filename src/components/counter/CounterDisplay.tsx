@@ -47,7 +47,7 @@ export function CounterDisplay({
 }: CounterDisplayProps): ReactElement {
   const fontScale = useFontScale();
   const { isRow, bannerHeight, ringSize, barbellWidth, maxFontScale } =
-    calculateCounterLayout(width, height, textScale);
+    calculateCounterLayout(width, height, fontScale);
   const progress = calculateSetProgress(reps, goal);
   const bannerSlot = (
     <View style={[styles.bannerSlot, { height: bannerHeight }]}>{banner}</View>
