@@ -56,8 +56,9 @@ export function GoalEditScreen({
       return;
     }
     removeExercise(exercise);
+    // `goBack` could reveal the Counter of the removed exercise.
     if (navigation.getState().routes.some(({ name }) => name === 'Catalog')) {
-      navigation.popTo('Catalog');
+      navigation.popTo('Catalog', undefined, { merge: true });
     } else {
       navigation.popToTop();
     }

@@ -50,6 +50,7 @@ function CatalogListView({
       ListHeaderComponent={
         <SectionLabel label={title} detail={formatNumber(entries.length)} />
       }
+      // Small batches keep each render short, because every row has SVG artwork.
       initialNumToRender={8}
       maxToRenderPerBatch={3}
       windowSize={5}

@@ -1,16 +1,15 @@
-import Check from 'lucide-react-native/icons/check';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Timer from 'lucide-react-native/icons/timer';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CatalogEntry } from '../../data/catalog/catalogEntries';
-import { useTheme } from '../../hooks/useTheme';
-import { sizes, spacing } from '../../theme/spacing';
-import { CategoryIcon } from '../artwork/CategoryIcon';
+import { useLayout } from '../../hooks/useLayout';
+import { spacing } from '../../theme/spacing';
 import { AppText } from '../common/AppText';
-import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
+import { CatalogRowMark } from './CatalogRowMark';
+import { CatalogThumbnail } from './CatalogThumbnail';
+
+const MAX_MUSCLE_COUNT = 2;
 
 interface CatalogRowProps {
   entry: CatalogEntry;
@@ -28,11 +27,11 @@ function CatalogRowView({
   onOpen,
 }: CatalogRowProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { isCompact, isLandscape, isLargeText } = useLayout();
+  const isTimed = entry.mode === 'timed';
   const description = entry.isCustom
     ? t('catalog.custom.title')
-    : entry.muscleNames.join(' · ');
-  const isTimed = entry.mode === 'timed';
+    : entry.muscleNames.slice(0, MAX_MUSCLE_COUNT).join(' · ');
   const label = [
     entry.name,
     description,
@@ -41,6 +40,14 @@ function CatalogRowView({
   ]
     .filter(Boolean)
     .join(', ');
+  const texts = (
+    <>
+      <AppText variant="name">{entry.name}</AppText>
+      <AppText variant="caption" tone="textSecondary">
+        {description}
+      </AppText>
+    </>
+  );
 
   return (
     <Card
@@ -48,24 +55,19 @@ function CatalogRowView({
       aria-selected={isSelected}
       isSelected={isSelected}
       onPress={() => onOpen(entry.id)}
-      style={styles.row}
+      style={!isLargeText && styles.card}
     >
-      <CategoryIcon category={entry.category} size={sizes.control} />
-      <View style={styles.texts}>
-        <AppText variant="name">{entry.name}</AppText>
-        <AppText variant="caption" tone="textSecondary">
-          {description}
-        </AppText>
-      </View>
-      {isAdded && <Badge label={t('catalog.added')} icon={Check} />}
-      {isTimed && !isAdded && (
-        <Badge
-          label={t('catalog.timed')}
-          icon={Timer}
-          color={colors.textSecondary}
+      <View style={styles.row}>
+        <CatalogThumbnail exercise={entry} />
+        {!isLargeText && <View style={styles.textsBeside}>{texts}</View>}
+        <CatalogRowMark
+          isAdded={isAdded}
+          isTimed={isTimed}
+          isLabelHidden={isCompact && !isLandscape && !isLargeText}
         />
-      )}
-      <ChevronRight color={colors.textSecondary} size={18} />
+      </View>
+      {/* Large text needs the card's full width to keep long words whole. */}
+      {isLargeText && <View style={styles.textsBelow}>{texts}</View>}
     </Card>
   );
 }
@@ -73,12 +75,17 @@ function CatalogRowView({
 export const CatalogRow = memo(CatalogRowView);
 
 const styles = StyleSheet.create({
+  card: {
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.md,
+  },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.cardGap,
-    paddingHorizontal: spacing.md,
+    justifyContent: 'space-between',
+    gap: spacing.sm,
   },
-  texts: { flex: 1 },
+  textsBeside: { flex: 1, marginLeft: 6 },
+  textsBelow: { marginTop: spacing.sm },
 });

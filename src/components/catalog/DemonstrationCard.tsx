@@ -1,27 +1,48 @@
-import type { ReactElement } from 'react';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { BuiltInExercise } from '../../data/catalog/builtInExercises';
-import { getMuscleName } from '../../data/catalog/exerciseText';
+import { getBuiltInName, getMuscleName } from '../../data/catalog/exerciseText';
 import { useLanguage } from '../../hooks/useLanguage';
+import { useLayout } from '../../hooks/useLayout';
 import { useTheme } from '../../hooks/useTheme';
-import { spacing } from '../../theme/spacing';
+import { sizes, spacing } from '../../theme/spacing';
 import { blendColors } from '../../theme/tint';
-import { CategoryIcon } from '../artwork/CategoryIcon';
 import { Badge } from '../common/Badge';
 import { HeroCard } from '../common/HeroCard';
+import { IconButton } from '../common/IconButton';
+import { ExerciseDemonstration } from '../figure/ExerciseDemonstration';
+import { useIsDemonstrationAnimated } from '../figure/useIsDemonstrationAnimated';
 
-const GRADIENT_OPACITIES = [0.22, 0.06, 0];
+const GRADIENT_OPACITIES = [0.22, 0.04, 0];
+/** Relative to the window's height. */
+const FIGURE_HEIGHT_RATIO = 0.24;
+const TWO_PANE_FIGURE_HEIGHT_RATIO = 0.3;
+const MIN_FIGURE_HEIGHT = 150;
 
 interface DemonstrationCardProps {
   exercise: BuiltInExercise;
+  /** The animation stops while this is false. */
+  isOnScreen: boolean;
 }
 
 export function DemonstrationCard({
-  exercise,
+  exercise: { id, category, muscles },
+  isOnScreen,
 }: DemonstrationCardProps): ReactElement {
+  const { t } = useTranslation();
   const { colors } = useTheme();
+  const { height, isTwoPane } = useLayout();
   const language = useLanguage();
-  const color = colors.categories[exercise.category];
+  const isAnimated = useIsDemonstrationAnimated(id);
+  const [isPaused, setIsPaused] = useState(false);
+  const color = colors.categories[category];
+  const heightRatio = isTwoPane
+    ? TWO_PANE_FIGURE_HEIGHT_RATIO
+    : FIGURE_HEIGHT_RATIO;
+
   return (
     <HeroCard
       gradient={GRADIENT_OPACITIES.map(opacity =>
@@ -29,26 +50,45 @@ export function DemonstrationCard({
       )}
       style={[styles.card, { borderColor: colors.border }]}
     >
-      <CategoryIcon category={exercise.category} size={96} />
-      <View style={styles.muscles}>
-        {exercise.muscles.map(muscle => (
-          <Badge
-            key={muscle}
-            label={getMuscleName(muscle, language)}
-            color={color}
+      <ExerciseDemonstration
+        exerciseId={id}
+        category={category}
+        isPlaying={isOnScreen && !isPaused}
+        height={Math.max(MIN_FIGURE_HEIGHT, Math.round(height * heightRatio))}
+        accessibilityLabel={t('catalog.howTo.demonstration', {
+          name: getBuiltInName(id, language),
+        })}
+      />
+      <View style={styles.footer}>
+        <View style={styles.muscles}>
+          {muscles.map(muscle => (
+            <Badge
+              key={muscle}
+              label={getMuscleName(muscle, language)}
+              color={color}
+            />
+          ))}
+        </View>
+        {isAnimated && (
+          <IconButton
+            icon={isPaused ? Play : Pause}
+            iconSize={18}
+            label={t(isPaused ? 'catalog.howTo.play' : 'catalog.howTo.pause')}
+            onPress={() => setIsPaused(!isPaused)}
           />
-        ))}
+        )}
       </View>
     </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', gap: spacing.md },
-  muscles: {
+  card: { gap: spacing.sm, paddingBottom: spacing.md },
+  footer: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
+    alignItems: 'center',
     gap: spacing.sm,
+    minHeight: sizes.control,
   },
+  muscles: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTextStyle } from '../../hooks/useTextStyle';
 import { spacing } from '../../theme/spacing';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { SectionLabel } from '../common/SectionLabel';
-import { useTextStyle } from '../../hooks/useTextStyle';
 
 export const MARKER_SIZE = 26;
 

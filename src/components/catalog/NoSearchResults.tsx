@@ -1,7 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useLayout } from '../../hooks/useLayout';
 import { MascotArtwork } from '../artwork/MascotArtwork';
 import { EmptyState } from '../common/EmptyState';
 import { ScrollContent } from '../common/ScrollContent';
@@ -17,12 +19,13 @@ export function NoSearchResults({
   onCreate,
 }: NoSearchResultsProps): ReactElement {
   const { t } = useTranslation();
+  const { isCompact } = useLayout();
   const title = t('catalog.noResults.title');
   useAnnouncement(title);
   return (
-    <ScrollContent>
+    <ScrollContent contentContainerStyle={styles.content}>
       <EmptyState
-        artwork={<MascotArtwork stage={1} size={96} />}
+        artwork={!isCompact && <MascotArtwork stage={1} size={120} />}
         title={title}
         message={t('catalog.noResults.message')}
         action={{
@@ -34,3 +37,8 @@ export function NoSearchResults({
     </ScrollContent>
   );
 }
+
+const styles = StyleSheet.create({
+  // At the top, the action does not move when the keyboard opens or closes.
+  content: { flexGrow: 0 },
+});

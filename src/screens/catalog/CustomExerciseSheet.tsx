@@ -20,6 +20,7 @@ import {
 import { useStores } from '../../hooks/useStores';
 import { spacing } from '../../theme/spacing';
 import { useCustomName } from './useCustomName';
+import { useNameSheet } from './useNameSheet';
 
 export interface CustomExerciseSheetHandle {
   /** Without `initialName`, a draft that was closed unfinished continues unchanged. */
@@ -41,10 +42,9 @@ export function CustomExerciseSheet({
   const { t } = useTranslation();
   const { exerciseStore } = useStores();
   const { fieldProps, validateName } = useCustomName();
-  const [isVisible, setIsVisible] = useState(false);
+  const { sheetProps, showSheet, closeSheet } = useNameSheet(onOpenExercise);
   const [category, setCategory] = useState<ExerciseCategory>('upperBody');
   const [mode, setMode] = useState<ExerciseMode>('reps');
-  const [pendingExerciseId, setPendingExerciseId] = useState<string>();
 
   useImperativeHandle(ref, () => ({
     openSheet: (initialCategory, initialName) => {
@@ -53,14 +53,9 @@ export function CustomExerciseSheet({
         setMode('reps');
       }
       fieldProps.onChangeText(initialName ?? fieldProps.text);
-      setIsVisible(true);
+      showSheet();
     },
   }));
-
-  function closeSheet(nextExerciseId?: string): void {
-    setPendingExerciseId(nextExerciseId);
-    setIsVisible(false);
-  }
 
   function handleContinue(): void {
     const name = validateName();
@@ -73,18 +68,10 @@ export function CustomExerciseSheet({
     }
   }
 
-  function handleClosed(): void {
-    if (pendingExerciseId !== undefined) {
-      onOpenExercise(pendingExerciseId);
-    }
-  }
-
   return (
     <Sheet
       title={t('catalog.custom.title')}
-      isVisible={isVisible}
-      onClose={() => closeSheet()}
-      onClosed={handleClosed}
+      {...sheetProps}
       footer={<Button label={t('common.continue')} onPress={handleContinue} />}
     >
       <CustomNameField {...fieldProps} onOpenDuplicate={closeSheet} />

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +15,7 @@ import {
   getEquipmentName,
   getHowTo,
 } from '../../data/catalog/exerciseText';
+import { useIsAppActive } from '../../hooks/useIsAppActive';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useTheme } from '../../hooks/useTheme';
 import { useActiveGoal } from '../counter/useActiveGoal';
@@ -31,6 +32,8 @@ export function HowToPane({ exercise, onBack }: HowToPaneProps): ReactElement {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const language = useLanguage();
+  const isFocused = useIsFocused();
+  const isAppActive = useIsAppActive();
   const isAdded = useActiveGoal(exerciseId) !== undefined;
   const { steps, keyPoints } = useMemo(
     () => getHowTo(exerciseId, language),
@@ -52,7 +55,10 @@ export function HowToPane({ exercise, onBack }: HowToPaneProps): ReactElement {
         onBack={onBack}
       />
       <ScrollContent>
-        <DemonstrationCard exercise={exercise} />
+        <DemonstrationCard
+          exercise={exercise}
+          isOnScreen={isFocused && isAppActive}
+        />
         <InstructionList
           title={t('catalog.howTo.steps')}
           instructions={steps}

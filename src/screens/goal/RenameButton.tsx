@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CustomNameField } from '../../components/catalog/CustomNameField';
 import { Button } from '../../components/common/Button';
@@ -10,6 +10,7 @@ import { findBuiltInExercise } from '../../data/catalog/builtInExercises';
 import type { NamedExercise } from '../../data/resolveExercise';
 import { useStores } from '../../hooks/useStores';
 import { useCustomName } from '../catalog/useCustomName';
+import { useNameSheet } from '../catalog/useNameSheet';
 
 interface RenameButtonProps {
   /** A custom exercise. */
@@ -21,17 +22,12 @@ export function RenameButton({ exercise }: RenameButtonProps): ReactElement {
   const navigation = useNavigation();
   const { exerciseStore } = useStores();
   const { fieldProps, validateName } = useCustomName(exercise.id);
-  const [isVisible, setIsVisible] = useState(false);
-  const [duplicateId, setDuplicateId] = useState<string>();
+  const { sheetProps, showSheet, closeSheet } =
+    useNameSheet(handleOpenDuplicate);
 
   function handleOpen(): void {
     fieldProps.onChangeText(fieldProps.text || exercise.name);
-    setIsVisible(true);
-  }
-
-  function closeSheet(nextExerciseId?: string): void {
-    setDuplicateId(nextExerciseId);
-    setIsVisible(false);
+    showSheet();
   }
 
   function handleRename(): void {
@@ -43,16 +39,10 @@ export function RenameButton({ exercise }: RenameButtonProps): ReactElement {
     }
   }
 
-  function handleClosed(): void {
-    if (duplicateId !== undefined) {
-      // A push keeps this screen's unsaved goal.
-      navigation.dispatch(
-        StackActions.push(
-          findBuiltInExercise(duplicateId) ? 'HowTo' : 'GoalEdit',
-          { exerciseId: duplicateId },
-        ),
-      );
-    }
+  function handleOpenDuplicate(exerciseId: string): void {
+    const routeName = findBuiltInExercise(exerciseId) ? 'HowTo' : 'GoalEdit';
+    // `navigate` would reuse this screen, with its unsaved goal, for the other exercise.
+    navigation.dispatch(StackActions.push(routeName, { exerciseId }));
   }
 
   return (
@@ -65,9 +55,7 @@ export function RenameButton({ exercise }: RenameButtonProps): ReactElement {
       />
       <Sheet
         title={t('goal.rename.title')}
-        isVisible={isVisible}
-        onClose={() => closeSheet()}
-        onClosed={handleClosed}
+        {...sheetProps}
         footer={
           <Button label={t('goal.rename.action')} onPress={handleRename} />
         }
