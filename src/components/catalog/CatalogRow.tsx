@@ -10,6 +10,7 @@ import { CatalogRowMark } from './CatalogRowMark';
 import { CatalogThumbnail } from './CatalogThumbnail';
 
 const MAX_MUSCLE_COUNT = 2;
+const MARK_LABEL_MIN_WINDOW_WIDTH = 375;
 
 interface CatalogRowProps {
   entry: CatalogEntry;
@@ -27,7 +28,7 @@ function CatalogRowView({
   onOpen,
 }: CatalogRowProps): ReactElement {
   const { t } = useTranslation();
-  const { isCompact, isLandscape, isLargeText } = useLayout();
+  const { width, isLargeText } = useLayout();
   const isTimed = entry.mode === 'timed';
   const description = entry.isCustom
     ? t('catalog.custom.title')
@@ -63,7 +64,7 @@ function CatalogRowView({
         <CatalogRowMark
           isAdded={isAdded}
           isTimed={isTimed}
-          isLabelHidden={isCompact && !isLandscape && !isLargeText}
+          isLabelHidden={width < MARK_LABEL_MIN_WINDOW_WIDTH && !isLargeText}
         />
       </View>
       {/* Large text needs the card's full width to keep long words whole. */}

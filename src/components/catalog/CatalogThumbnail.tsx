@@ -46,8 +46,8 @@ const styles = StyleSheet.create({
   },
   badge: {
     position: 'absolute',
-    right: -6,
-    bottom: -5,
+    top: -4,
+    left: -4,
     padding: 2,
     borderRadius: radii.small,
   },
