@@ -19,6 +19,7 @@ import {
   type StorageEntries,
 } from '../../src/storage/keys';
 import { createRandomInteger, type RandomInteger } from './createRandomInteger';
+import { listPastUnlocks } from './listPastUnlocks';
 
 export interface HistoryOptions {
   now: number;
@@ -29,6 +30,7 @@ export interface HistoryOptions {
 /** Produces a history's storage entries through the app's own domain and storage code. */
 export class HistoryBuilder {
   readonly getRandomInteger: RandomInteger;
+  private readonly now: number;
   private readonly timeZone: string;
   private readonly entries: StorageEntries = {};
   private readonly summaries = new Map<LocalDate, DaySummary>();
@@ -37,7 +39,8 @@ export class HistoryBuilder {
   private goalRevisions: GoalRevision[] = [];
   private lastDayLog: DayLog | undefined;
 
-  constructor({ timeZone, seed }: HistoryOptions) {
+  constructor({ now, timeZone, seed }: HistoryOptions) {
+    this.now = now;
     this.timeZone = timeZone;
     this.getRandomInteger = createRandomInteger(seed);
   }
@@ -116,11 +119,18 @@ export class HistoryBuilder {
 
   /** The entries of the primary storage instance. */
   buildEntries(): StorageEntries {
+    const { goalRevisions, restDates, summaries, now, timeZone } = this;
+    const unlocks = listPastUnlocks(
+      { goalRevisions, restDates, summaries },
+      this.checkIns.map(checkIn => checkIn.localDate),
+      { now, timeZone },
+    );
     return {
       ...this.entries,
       ...serializeDocument('goalRevisions', this.goalRevisions),
       ...serializeDocument('restDays', [...this.restDates]),
       ...serializeDocument('checkIns', this.checkIns),
+      ...serializeDocument('rewards', unlocks),
       [ACTIVE_STORAGE_KEY]: 'primary',
     };
   }
