@@ -1,29 +1,48 @@
 import * as z from 'zod';
 import type { DaySummary } from '../domain/daySummary';
 import { isLocalDate, type LocalDate } from '../domain/localDate';
-import { MAX_DAILY_REPS, REP_SOURCES, type RepEvent } from '../domain/repEvent';
+import { MAX_DAILY_REPS, type RepEvent } from '../domain/repEvent';
 
 export const MAX_EVENTS_PER_CHUNK = 100;
 
 const MAX_TIMESTAMP = Date.UTC(9999, 0, 1);
-const DELTA_BY_SOURCE = { tap: 1, addFive: 5, remove: -1, timer: 1 };
+/** The earliest local date of timestamp 0. The history has an entry for every date since its first. */
+const MIN_LOCAL_DATE = '1969-12-31';
+const MAX_HOUR = 23;
+const DELTA_BY_SOURCE = new Map<unknown, number>([
+  ['tap', 1],
+  ['addFive', 5],
+  ['remove', -1],
+  ['timer', 1],
+]);
 
-export const localDateSchema = z.custom<LocalDate>(isLocalDate);
+export const localDateSchema = z.custom<LocalDate>(
+  value => isLocalDate(value) && value >= MIN_LOCAL_DATE,
+);
 export const exerciseIdSchema = z.string().regex(/^[A-Za-z0-9-]{1,64}$/);
 export const timestampSchema = z.int().min(0).max(MAX_TIMESTAMP);
 export const countSchema = z.int().min(0);
-const hourSchema = z.int().min(0).max(23);
+const hourSchema = z.int().min(0).max(MAX_HOUR);
 
-const repEventSchema = z
-  .object({
-    delta: z.int().min(-MAX_DAILY_REPS).max(MAX_DAILY_REPS),
-    at: timestampSchema,
-    hour: hourSchema,
-    source: z.enum(REP_SOURCES),
-  })
-  .refine(({ delta, source }) =>
-    source === 'manual' ? delta !== 0 : delta === DELTA_BY_SOURCE[source],
+function isIntegerInRange(value: unknown, min: number, max: number): boolean {
+  return (
+    typeof value === 'number' &&
+    Number.isInteger(value) &&
+    value >= min &&
+    value <= max
   );
+}
+
+/** A predicate, because without a JIT `z.object` takes most of a backup's time. */
+const repEventSchema = z.custom<RepEvent>(value => {
+  const { delta, at, hour, source } = (value ?? {}) as Record<string, unknown>;
+  return (
+    isIntegerInRange(delta, -MAX_DAILY_REPS, MAX_DAILY_REPS) &&
+    isIntegerInRange(at, 0, MAX_TIMESTAMP) &&
+    isIntegerInRange(hour, 0, MAX_HOUR) &&
+    (source === 'manual' ? delta !== 0 : delta === DELTA_BY_SOURCE.get(source))
+  );
+});
 
 /** A chunk is empty only where a repair found no difference to record. */
 export const eventChunkSchema: z.ZodType<RepEvent[]> = z
