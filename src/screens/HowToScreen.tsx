@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Screen } from '../components/common/Screen';
 import { findBuiltInExercise } from '../data/catalog/builtInExercises';
+import { useLayout } from '../hooks/useLayout';
 import type { RootScreenProps } from '../navigation/routes';
 import { useReturnToList } from '../navigation/useReturnToList';
 import { HowToPane } from './catalog/HowToPane';
@@ -11,11 +12,17 @@ export function HowToScreen({
 }: RootScreenProps<'HowTo'>): ReactElement {
   const { exerciseId } = route.params;
   const exercise = findBuiltInExercise(exerciseId);
+  const { isCompact, isLandscape } = useLayout();
+  const hasTwoColumns = isCompact && isLandscape;
   useReturnToList('Catalog', exerciseId);
   return (
-    <Screen hasReadableWidth>
+    <Screen hasReadableWidth={!hasTwoColumns}>
       {exercise && (
-        <HowToPane exercise={exercise} onBack={() => navigation.goBack()} />
+        <HowToPane
+          exercise={exercise}
+          hasTwoColumns={hasTwoColumns}
+          onBack={() => navigation.goBack()}
+        />
       )}
     </Screen>
   );

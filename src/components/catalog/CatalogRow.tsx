@@ -2,15 +2,14 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CatalogEntry } from '../../data/catalog/catalogEntries';
-import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme/spacing';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { CatalogRowMark } from './CatalogRowMark';
 import { CatalogThumbnail } from './CatalogThumbnail';
+import { useCatalogRowLayout } from './useCatalogRowLayout';
 
 const MAX_MUSCLE_COUNT = 2;
-const MARK_LABEL_MIN_WINDOW_WIDTH = 375;
 
 interface CatalogRowProps {
   entry: CatalogEntry;
@@ -28,7 +27,7 @@ function CatalogRowView({
   onOpen,
 }: CatalogRowProps): ReactElement {
   const { t } = useTranslation();
-  const { width, isLargeText } = useLayout();
+  const { isStacked, isMarkLabelHidden } = useCatalogRowLayout();
   const isTimed = entry.mode === 'timed';
   const description = entry.isCustom
     ? t('catalog.custom.title')
@@ -56,19 +55,19 @@ function CatalogRowView({
       aria-selected={isSelected}
       isSelected={isSelected}
       onPress={() => onOpen(entry.id)}
-      style={!isLargeText && styles.card}
+      style={!isStacked && styles.card}
     >
       <View style={styles.row}>
         <CatalogThumbnail exercise={entry} />
-        {!isLargeText && <View style={styles.textsBeside}>{texts}</View>}
+        {!isStacked && <View style={styles.textsBeside}>{texts}</View>}
         <CatalogRowMark
           isAdded={isAdded}
           isTimed={isTimed}
-          isLabelHidden={width < MARK_LABEL_MIN_WINDOW_WIDTH && !isLargeText}
+          isLabelHidden={isMarkLabelHidden}
         />
       </View>
       {/* Large text needs the card's full width to keep long words whole. */}
-      {isLargeText && <View style={styles.textsBelow}>{texts}</View>}
+      {isStacked && <View style={styles.textsBelow}>{texts}</View>}
     </Card>
   );
 }

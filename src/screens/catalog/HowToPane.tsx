@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { DemonstrationCard } from '../../components/catalog/DemonstrationCard';
 import { InstructionList } from '../../components/catalog/InstructionList';
 import { StepNumber } from '../../components/catalog/StepNumber';
@@ -18,15 +19,22 @@ import {
 import { useIsAppActive } from '../../hooks/useIsAppActive';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useTheme } from '../../hooks/useTheme';
+import { spacing } from '../../theme/spacing';
 import { useActiveGoal } from '../counter/useActiveGoal';
 
 interface HowToPaneProps {
   exercise: BuiltInExercise;
+  /** Puts the instructions beside the demonstration. */
+  hasTwoColumns?: boolean;
   /** Omit it in the Catalog's detail pane. */
   onBack?: () => void;
 }
 
-export function HowToPane({ exercise, onBack }: HowToPaneProps): ReactElement {
+export function HowToPane({
+  exercise,
+  hasTwoColumns = false,
+  onBack,
+}: HowToPaneProps): ReactElement {
   const { id: exerciseId, category, equipment, mode } = exercise;
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -54,26 +62,30 @@ export function HowToPane({ exercise, onBack }: HowToPaneProps): ReactElement {
         subtitle={subtitle}
         onBack={onBack}
       />
-      <ScrollContent>
-        <DemonstrationCard
-          exercise={exercise}
-          isOnScreen={isFocused && isAppActive}
-        />
-        <InstructionList
-          title={t('catalog.howTo.steps')}
-          instructions={steps}
-          renderMarker={index => (
-            <StepNumber
-              stepNumber={index + 1}
-              color={colors.categories[category]}
-            />
-          )}
-        />
-        <InstructionList
-          title={t('catalog.howTo.keyPoints')}
-          instructions={keyPoints}
-          renderMarker={() => <Check color={colors.accent} size={20} />}
-        />
+      <ScrollContent contentContainerStyle={hasTwoColumns && styles.columns}>
+        <View style={hasTwoColumns && styles.figureColumn}>
+          <DemonstrationCard
+            exercise={exercise}
+            isOnScreen={isFocused && isAppActive}
+          />
+        </View>
+        <View style={[styles.instructions, hasTwoColumns && styles.textColumn]}>
+          <InstructionList
+            title={t('catalog.howTo.steps')}
+            instructions={steps}
+            renderMarker={index => (
+              <StepNumber
+                stepNumber={index + 1}
+                color={colors.categories[category]}
+              />
+            )}
+          />
+          <InstructionList
+            title={t('catalog.howTo.keyPoints')}
+            instructions={keyPoints}
+            renderMarker={() => <Check color={colors.accent} size={20} />}
+          />
+        </View>
       </ScrollContent>
       <ScreenFooter>
         <Button
@@ -85,3 +97,10 @@ export function HowToPane({ exercise, onBack }: HowToPaneProps): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: spacing.lg },
+  figureColumn: { flex: 2 },
+  textColumn: { flex: 3 },
+  instructions: { gap: spacing.cardGap },
+});
