@@ -13,6 +13,7 @@ import { DeleteAllRow } from './lock/DeleteAllRow';
 import { LockSettingsRows } from './lock/LockSettingsRows';
 import { AppearanceGroup } from './settings/AppearanceGroup';
 import { CountingGroup } from './settings/CountingGroup';
+import { ReminderGroup } from './settings/ReminderGroup';
 
 export function SettingsScreen({
   navigation,
@@ -25,6 +26,7 @@ export function SettingsScreen({
         title={t('navigation.settings')}
       />
       <ScrollContent>
+        <ReminderGroup />
         <CountingGroup />
         <AppearanceGroup />
         <ListGroup label={t('navigation.privacy')}>
