@@ -25,7 +25,7 @@ export interface WidgetEntry {
   percentageText: string;
   /** Translated, such as "1 of 4 done" or "Rest day". */
   summaryText: string;
-  /** One per due exercise. */
+  /** One per due exercise. With a long list, distant dates have none. */
   segments: WidgetSegment[];
 }
 
