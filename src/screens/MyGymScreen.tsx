@@ -1,13 +1,167 @@
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { Screen } from '../components/common/Screen';
-import { TabHeader } from '../components/common/TabHeader';
+import { ScrollContent } from '../components/common/ScrollContent';
+import { SegmentedControl } from '../components/common/SegmentedControl';
+import { TwoPane } from '../components/common/TwoPane';
+import { UnlockablePreview } from '../components/gym/UnlockablePreview';
+import type { Unlockable } from '../domain/rewards/reward';
+import { useReducedMotion } from '../hooks/useReducedMotion';
+import { useStores } from '../hooks/useStores';
+import { useStoreValue } from '../hooks/useStoreValue';
+import { useTheme } from '../hooks/useTheme';
+import { radii } from '../theme/radii';
+import { spacing } from '../theme/spacing';
+import { GymHeader } from './gym/GymHeader';
+import { GymMascot } from './gym/GymMascot';
+import { GYM_SECTIONS, type GymSection } from './gym/gymSections';
+import { SectionGrid } from './gym/SectionGrid';
+import { useGalleryPreview } from './gym/useGalleryPreview';
+import { useGymLayout } from './gym/useGymLayout';
+import { useUnlockableStatus } from './gym/useUnlockableStatus';
 
 export function MyGymScreen(): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const { isSplit, isMascotWide, isPreviewSticky, columnCount } =
+    useGymLayout();
+  const [selectedSection, setSelectedSection] = useState<GymSection>('medal');
+  // Both are deferred, so that a grid of artwork mounts in a time-sliced render.
+  const section = useDeferredValue(selectedSection);
+  const metrics = useDeferredValue(
+    useStoreValue(useStores().rewardStore, state => state.metrics),
+    null,
+  );
+  const getStatus = useUnlockableStatus();
+  const { previewedItem, playCount, chooseItem } = useGalleryPreview(section);
+  const scrollRef = useRef<ScrollView>(null);
+  const mascotHeightRef = useRef(0);
+  const previousSectionRef = useRef(section);
+  useScrollToTop(scrollRef);
+
+  const scrollPastMascot = useCallback(
+    () =>
+      scrollRef.current?.scrollTo({
+        y: mascotHeightRef.current + spacing.cardGap,
+        animated: !isMotionReduced,
+      }),
+    [isMotionReduced],
+  );
+
+  const handleItemPress = useCallback(
+    (unlockable: Unlockable) => {
+      chooseItem(unlockable);
+      if (!isPreviewSticky && unlockable.kind !== 'sound') {
+        scrollPastMascot();
+      }
+    },
+    [chooseItem, isPreviewSticky, scrollPastMascot],
+  );
+
+  // Waits for the new section to mount, because the old one can be too short to scroll that far.
+  useEffect(() => {
+    if (section !== previousSectionRef.current && !isSplit) {
+      scrollPastMascot();
+    }
+    previousSectionRef.current = section;
+  }, [isSplit, scrollPastMascot, section]);
+
+  const mascot = (
+    <View
+      onLayout={event => {
+        mascotHeightRef.current = event.nativeEvent.layout.height;
+      }}
+    >
+      <GymMascot isWide={isMascotWide} />
+    </View>
+  );
+  const sectionControl = (
+    <SegmentedControl
+      label={t('gym.sectionsLabel')}
+      options={GYM_SECTIONS.map(value => ({
+        value,
+        label: t(`gym.sections.${value}`),
+      }))}
+      value={selectedSection}
+      onChange={setSelectedSection}
+    />
+  );
+  const preview = previewedItem && metrics && (
+    <UnlockablePreview
+      unlockable={previewedItem}
+      status={getStatus(previewedItem)}
+      metricValue={metrics[previewedItem.rule.metric]}
+      playCount={playCount}
+      onPlay={() => chooseItem(previewedItem)}
+    />
+  );
+  const grid = (
+    <SectionGrid
+      section={section}
+      metrics={metrics}
+      columnCount={columnCount}
+      previewedItem={previewedItem}
+      onItemPress={handleItemPress}
+    />
+  );
+
+  if (isSplit) {
+    return (
+      <Screen>
+        <TwoPane
+          list={
+            <>
+              <GymHeader section={section} />
+              <ScrollContent ref={scrollRef}>
+                {mascot}
+                {preview}
+              </ScrollContent>
+            </>
+          }
+          detail={
+            <ScrollContent contentContainerStyle={styles.gridPane}>
+              {sectionControl}
+              {grid}
+            </ScrollContent>
+          }
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen>
-      <TabHeader eyebrow={t('common.appName')} title={t('navigation.myGym')} />
+      <GymHeader section={section} />
+      <ScrollContent
+        ref={scrollRef}
+        stickyHeaderIndices={isPreviewSticky ? [1] : undefined}
+      >
+        {mascot}
+        <View
+          style={[
+            styles.controls,
+            isPreviewSticky && { backgroundColor: colors.background },
+          ]}
+        >
+          {sectionControl}
+          {preview}
+        </View>
+        {grid}
+      </ScrollContent>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  gridPane: { paddingTop: spacing.xl },
+  controls: { gap: spacing.cardGap, borderRadius: radii.card },
+});

@@ -22,6 +22,7 @@ import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useTheme } from '../../hooks/useTheme';
 import { durations } from '../../theme/motion';
 import { spacing } from '../../theme/spacing';
+import { RegisterModalContext } from './OpenModalProvider';
 
 /** `onModalHide` fires before iOS has removed the modal's view controller. */
 const NATIVE_DISMISS_DELAY_MS = 80;
@@ -59,6 +60,7 @@ export function AppModal({
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isHidden = useContext(ModalsHiddenContext);
+  const registerModal = useContext(RegisterModalContext);
   const isSliding = !useReducedMotion() && position === 'bottom';
   const [visibleChildren, setVisibleChildren] = useState(children);
   const [hideCount, setHideCount] = useState(0);
@@ -67,6 +69,11 @@ export function AppModal({
   if (isVisible && children !== visibleChildren) {
     setVisibleChildren(children);
   }
+
+  useEffect(
+    () => (isVisible ? registerModal?.() : undefined),
+    [isVisible, registerModal],
+  );
 
   useEffect(() => {
     if (hideCount === 0) {

@@ -3,6 +3,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
+import { OpenModalProvider } from '../../components/common/OpenModalProvider';
 import { useServices } from '../../hooks/useServices';
 import { RootNavigator } from '../../navigation/RootNavigator';
 import { useNavigationTheme } from '../../navigation/useNavigationTheme';
@@ -24,8 +25,10 @@ export function AppNavigation(): ReactElement {
 
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme}>
-      <RootNavigator />
-      <RewardCelebration />
+      <OpenModalProvider>
+        <RootNavigator />
+        <RewardCelebration />
+      </OpenModalProvider>
     </NavigationContainer>
   );
 }

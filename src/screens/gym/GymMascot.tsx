@@ -1,0 +1,27 @@
+import { memo, type ReactElement } from 'react';
+import { MascotCard } from '../../components/gym/MascotCard';
+import { useStores } from '../../hooks/useStores';
+import { useStoreValue } from '../../hooks/useStoreValue';
+
+interface GymMascotProps {
+  isWide: boolean;
+}
+
+function GymMascotView({ isWide }: GymMascotProps): ReactElement {
+  const { activityStore, rewardStore } = useStores();
+  const todayDate = useStoreValue(
+    activityStore,
+    state => state.today.localDate,
+  );
+  const checkInDates = useStoreValue(rewardStore, state => state.checkInDates);
+  return (
+    <MascotCard
+      checkInCount={checkInDates.size}
+      isCheckedIn={checkInDates.has(todayDate)}
+      isWide={isWide}
+      onCheckIn={rewardStore.getState().recordCheckIn}
+    />
+  );
+}
+
+export const GymMascot = memo(GymMascotView);
