@@ -1,19 +1,23 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { DetailHeader } from '../components/common/DetailHeader';
-import { Screen } from '../components/common/Screen';
 import type { RootScreenProps } from '../navigation/routes';
+import { PasscodeFlow } from './lock/PasscodeFlow';
 
 export function PasscodeScreen({
   navigation,
+  route,
 }: RootScreenProps<'Passcode'>): ReactElement {
-  const { t } = useTranslation();
+  function closeScreen(): void {
+    // The trainee can leave before the keychain has answered.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
   return (
-    <Screen>
-      <DetailHeader
-        title={t('navigation.passcode')}
-        onBack={() => navigation.goBack()}
-      />
-    </Screen>
+    <PasscodeFlow
+      purpose={route.params.purpose}
+      onCancel={closeScreen}
+      onComplete={closeScreen}
+    />
   );
 }
