@@ -1,63 +1,172 @@
-import type { Pose } from '../../domain/figure/demonstration';
 import type { EquipmentItem } from '../../domain/figure/equipment/equipmentItem';
 import { STANDING } from './basePoses';
 import type { CategoryDemonstrations } from './categoryDemonstrations';
+import { BARBELL_DEMONSTRATIONS } from './weightsBarbell';
+import { MACHINE_DEMONSTRATIONS } from './weightsMachines';
+import {
+  BENT_OVER,
+  FLAT_BENCH,
+  LYING_ON_BENCH,
+  SQUAT_STANCE,
+} from './weightsPoses';
 
-const FLAT_BENCH: EquipmentItem = {
-  type: 'bench',
-  x: -88,
-  width: 106,
-  height: 42,
-};
-
-const LYING_ON_BENCH: Pose = {
-  hip: [0, 52],
-  torso: 180,
-  feet: { at: [54, 0, 24], turnout: 12 },
-};
+/** One dumbbell that hangs upright from both hands, which cup its upper plate. */
+const CUPPED_DUMBBELL: EquipmentItem[] = [
+  {
+    type: 'rectangle',
+    at: { joint: 'hands', offset: [-3, -5] },
+    width: 3.2,
+    height: 31,
+    material: 'metal',
+    layer: 'rightForearm',
+  },
+  ...[5, -15].map((y): EquipmentItem => ({
+    type: 'rectangle',
+    at: { joint: 'hands', offset: [-3, y] },
+    width: 17,
+    height: 7,
+    material: 'pad',
+    layer: 'rightForearm',
+  })),
+];
 
 export const WEIGHTS_DEMONSTRATIONS: CategoryDemonstrations<'weights'> = {
-  deadlifts: {
+  ...BARBELL_DEMONSTRATIONS,
+  ...MACHINE_DEMONSTRATIONS,
+  'biceps-curls': {
+    view: { yaw: 40 },
     fists: 'both',
-    isReversing: true,
-    keyPoseIndex: 0,
-    equipment: [{ type: 'barbell' }],
+    equipment: [{ type: 'dumbbells' }],
     keyframes: [
       {
         ...STANDING,
-        hip: [-33, 64],
-        torso: 'auto',
-        spine: -6,
-        head: -14,
-        hands: { at: [11, 22.5, 22] },
+        hands: { angle: -88, spread: 7, rotation: 10, flexion: 12 },
+        durationMs: 1600,
       },
       {
-        hip: [-25, 84],
-        hands: { at: [11, 51, 22] },
-        durationMs: 600,
-        isPassThrough: true,
+        hands: { angle: -85, spread: 7, rotation: 10, flexion: 132 },
+        holdMs: 300,
       },
+    ],
+  },
+  'hammer-curls': {
+    view: { yaw: 35 },
+    fists: 'both',
+    equipment: [{ type: 'dumbbells', axis: 'neutral' }],
+    keyframes: [
       {
-        hip: [0, 'auto'],
-        spine: 0,
-        head: 0,
-        hands: { at: [11, 81.2, 22] },
-        durationMs: 600,
+        ...STANDING,
+        hands: { angle: -90, spread: 7, flexion: 5 },
+        durationMs: 1400,
       },
+      { hands: { angle: -88, spread: 7, flexion: 125 }, holdMs: 300 },
     ],
   },
   'shoulder-press': {
     view: 'front',
     fists: 'both',
+    isReversing: true,
     keyPoseIndex: 0,
     equipment: [{ type: 'dumbbells' }],
     keyframes: [
       {
         ...STANDING,
-        hands: { angle: -90, spread: 55, rotation: 85, flexion: 128 },
+        hands: { at: [12, 153, 38], pole: [0.4, -1, 0.6] },
         feet: { at: [13, 0, 15] },
       },
-      { hands: { angle: -90, spread: 168, rotation: 90, flexion: 14 } },
+      {
+        hands: { at: [12, 181, 40], pole: [0.4, -0.6, 1] },
+        durationMs: 600,
+        isPassThrough: true,
+      },
+      {
+        shrug: 2,
+        hands: { at: [3, 205.5, 21], pole: [0.6, -0.3, 1] },
+        durationMs: 600,
+      },
+    ],
+  },
+  'lateral-raises': {
+    view: { yaw: 78 },
+    fists: 'both',
+    equipment: [{ type: 'dumbbells', axis: 'x' }],
+    keyframes: [
+      {
+        ...STANDING,
+        hands: { angle: -90, spread: 9, flexion: 15 },
+        durationMs: 2200,
+      },
+      { hands: { angle: -80, spread: 86, flexion: 20 }, holdMs: 300 },
+    ],
+  },
+  'front-raises': {
+    fists: 'both',
+    equipment: [{ type: 'dumbbells' }],
+    keyframes: [
+      { ...STANDING, hands: { angle: -80, flexion: 8 }, durationMs: 1600 },
+      { hands: { angle: -4, flexion: 8 }, holdMs: 300 },
+    ],
+  },
+  'reverse-flyes': {
+    view: { yaw: 62, pitch: 6 },
+    fists: 'both',
+    equipment: [{ type: 'dumbbells', axis: 'x' }],
+    keyframes: [
+      {
+        ...BENT_OVER,
+        hands: { angle: -88, spread: 5, rotation: -90, flexion: 15 },
+        durationMs: 1400,
+      },
+      {
+        hands: { angle: -88, spread: 92, rotation: -90, flexion: 15 },
+        holdMs: 300,
+      },
+    ],
+  },
+  'goblet-squats': {
+    view: { yaw: 30 },
+    fists: 'both',
+    frontParts: ['rightShin', 'rightThigh'],
+    equipment: CUPPED_DUMBBELL,
+    keyframes: [
+      {
+        ...SQUAT_STANCE,
+        hands: { relativeTo: 'chest', at: [19, -3, 4], pole: [0, -1, 0.1] },
+      },
+      { hip: [-16, 38], torso: 62, spine: -6, head: -14, durationMs: 1400 },
+    ],
+  },
+  thrusters: {
+    fists: 'both',
+    isReversing: true,
+    keyPoseIndex: 0,
+    equipment: [{ type: 'dumbbells', axis: 'x' }],
+    keyframes: [
+      {
+        ...SQUAT_STANCE,
+        hip: [-17, 44],
+        torso: 66,
+        spine: -8,
+        head: -12,
+        hands: { angle: -52, spread: 8, flexion: 156 },
+      },
+      {
+        hip: [0, 92],
+        torso: 89,
+        spine: 0,
+        head: 0,
+        durationMs: 750,
+        isPassThrough: true,
+      },
+      {
+        ...SQUAT_STANCE,
+        spine: 0,
+        head: 0,
+        shrug: 2,
+        hands: { angle: 88, spread: 4, flexion: 3 },
+        durationMs: 650,
+        holdMs: 350,
+      },
     ],
   },
   'kettlebell-swings': {
@@ -67,23 +176,52 @@ export const WEIGHTS_DEMONSTRATIONS: CategoryDemonstrations<'weights'> = {
     frontParts: ['rightShin', 'rightThigh'],
     keyframes: [
       {
-        hip: [-24, 80],
+        hip: [-24, 82],
         torso: 25,
         spine: -6,
         head: -18,
-        hands: { angle: -122, spread: -12 },
+        hands: { angle: -132, spread: -12 },
         feet: { at: [13, 0, 22] },
         holdMs: 0,
+      },
+      {
+        hip: [-4, 91],
+        torso: 80,
+        spine: 0,
+        head: -4,
+        hands: { angle: -70, spread: -12 },
+        durationMs: 400,
+        isPassThrough: true,
       },
       {
         hip: [1, 'auto'],
         torso: 92,
         spine: 0,
         head: 0,
-        hands: { angle: -3, spread: -12 },
-        durationMs: 700,
+        hands: { angle: -8, spread: -12 },
+        durationMs: 400,
         holdMs: 0,
       },
+    ],
+  },
+  'one-arm-dumbbell-rows': {
+    fists: 'right',
+    equipment: [
+      { type: 'bench', x: -42, width: 116, height: 42, z: -14 },
+      { type: 'dumbbells', heldBy: 'right', axis: 'x' },
+    ],
+    keyframes: [
+      {
+        pin: { joint: 'leftKnee', at: [6, 47.5] },
+        torso: 'auto',
+        head: -6,
+        rightHand: { angle: -88, flexion: 2 },
+        leftHand: { at: [52, 42] },
+        rightFoot: { at: [-6, 0, 24] },
+        leftFoot: { angle: -80, flexion: 100, endFlexion: -45 },
+        durationMs: 1400,
+      },
+      { rightHand: { angle: -192, spread: 8, flexion: 102 }, holdMs: 300 },
     ],
   },
   'incline-dumbbell-press': {
@@ -97,27 +235,10 @@ export const WEIGHTS_DEMONSTRATIONS: CategoryDemonstrations<'weights'> = {
         ...LYING_ON_BENCH,
         hip: [-2, 52],
         torso: 150,
-        hands: { at: [-34, 92, 38], pole: [0.4, -1, 0.6] },
+        hands: { at: [-30, 92, 38], pole: [0.6, -1, 0.8] },
+        durationMs: 1400,
       },
-      { hands: { at: [-43, 138, 19], pole: [0.4, -1, 0.6] } },
-    ],
-  },
-  'triceps-pushdowns': {
-    fists: 'both',
-    keyPoseIndex: 0,
-    equipment: [
-      { type: 'bar', from: [66, 3], to: [66, 196], width: 7 },
-      { type: 'bar', from: [66, 196], to: [42, 196], width: 7 },
-      { type: 'cable', from: [42, 190], to: { joint: 'hands' } },
-    ],
-    keyframes: [
-      {
-        ...STANDING,
-        hip: [-4, 91],
-        torso: 80,
-        hands: { angle: -88, flexion: 112 },
-      },
-      { hands: { angle: -84, flexion: 4 } },
+      { hands: { at: [-43, 138, 19], pole: [0.4, -1, 0.8] } },
     ],
   },
   'dumbbell-flyes': {
@@ -128,22 +249,88 @@ export const WEIGHTS_DEMONSTRATIONS: CategoryDemonstrations<'weights'> = {
     keyframes: [
       {
         ...LYING_ON_BENCH,
-        hands: { angle: 90, spread: 6, rotation: -90, flexion: 18 },
+        hands: { angle: 86, spread: 7, rotation: -90, flexion: 22 },
       },
       {
-        hands: { angle: 90, spread: 92, rotation: -90, flexion: 28 },
+        hands: { angle: 86, spread: 90, rotation: -90, flexion: 22 },
         durationMs: 1400,
       },
     ],
   },
+  'overhead-triceps-extensions': {
+    fists: 'both',
+    equipment: CUPPED_DUMBBELL,
+    keyframes: [
+      { ...STANDING, hands: { angle: 92, spread: -10, flexion: 6 } },
+      {
+        hands: { angle: 92, spread: -4, rotation: -20, flexion: 118 },
+        durationMs: 1400,
+      },
+    ],
+  },
+  'skull-crushers': {
+    fists: 'both',
+    equipment: [FLAT_BENCH, { type: 'dumbbells', axis: 'neutral' }],
+    keyframes: [
+      { ...LYING_ON_BENCH, hands: { angle: 97, flexion: 2 } },
+      { hands: { angle: 100, flexion: 115 }, durationMs: 1500 },
+    ],
+  },
+  'dumbbell-pullovers': {
+    fists: 'both',
+    equipment: [FLAT_BENCH, ...CUPPED_DUMBBELL],
+    keyframes: [
+      {
+        ...LYING_ON_BENCH,
+        hands: { angle: 74, spread: -8, rotation: -30, flexion: 18 },
+        durationMs: 1300,
+      },
+      {
+        hands: { angle: 154, spread: -8, rotation: -30, flexion: 18 },
+        durationMs: 1600,
+      },
+    ],
+  },
   shrugs: {
-    view: 'front',
+    view: { yaw: 75 },
     fists: 'both',
     isReversing: true,
     equipment: [{ type: 'dumbbells', axis: 'x' }],
     keyframes: [
       { ...STANDING, shrug: -1, hands: { angle: -90, spread: 9 } },
-      { shrug: 7, durationMs: 700, holdMs: 800 },
+      { shrug: 7, durationMs: 700, holdMs: 1000 },
+    ],
+  },
+  'farmers-carry': {
+    view: { yaw: 25 },
+    fists: 'both',
+    isAlternating: true,
+    keyPoseIndex: 0,
+    skippedChecks: ['sliding'],
+    equipment: [{ type: 'dumbbells', axis: 'x' }],
+    keyframes: [
+      {
+        hip: [0, 90],
+        hands: { angle: -90, spread: 11 },
+        rightFoot: { at: [34, 4], pitch: 14 },
+        leftFoot: { at: [-18, 0], pitch: -22 },
+        durationMs: 230,
+        isPassThrough: true,
+      },
+      {
+        hip: [0, 91.5],
+        rightFoot: { at: [24, 0] },
+        leftFoot: { at: [-28, 1], pitch: -55 },
+        durationMs: 120,
+        isPassThrough: true,
+      },
+      {
+        hip: [0, 92.3],
+        rightFoot: { at: [4, 0] },
+        leftFoot: { at: [6, 5], pitch: -18 },
+        durationMs: 220,
+        isPassThrough: true,
+      },
     ],
   },
 };
