@@ -1,68 +1,38 @@
-import {
-  HAND_BEHIND_HEAD,
-  HAND_ON_HIP,
-  STANDING,
-  SUPINE_KNEES_BENT,
-} from './basePoses';
+import { HAND_BEHIND_HEAD, PRONE, STANDING } from './basePoses';
 import type { CategoryDemonstrations } from './categoryDemonstrations';
+import { EQUIPMENT_CORE_DEMONSTRATIONS } from './coreEquipment';
+import { PLANK_DEMONSTRATIONS } from './corePlanks';
+import { SUPINE_CORE_DEMONSTRATIONS } from './coreSupine';
 
 export const CORE_DEMONSTRATIONS: CategoryDemonstrations<'core'> = {
-  plank: {
-    ground: 'mat',
-    fists: 'both',
-    keyframes: [
-      {
-        pin: { joint: 'chest', at: [128, 34] },
-        torso: 8,
-        head: -3,
-        hands: { at: [165, 4, 15], pole: [0, -1, 0] },
-        feet: { at: [0, 0], pitch: -78 },
-      },
-      { pin: { joint: 'chest', at: [134.8, 34] }, torso: 7.4, holdMs: 2500 },
-    ],
-  },
-  crunches: {
+  ...PLANK_DEMONSTRATIONS,
+  ...SUPINE_CORE_DEMONSTRATIONS,
+  ...EQUIPMENT_CORE_DEMONSTRATIONS,
+  supermans: {
     ground: 'mat',
     keyframes: [
-      { ...SUPINE_KNEES_BENT, head: 6, hands: { angle: 16, flexion: 4 } },
-      { torso: 158, spine: 48, head: 12, hands: { angle: 12, flexion: 4 } },
-    ],
-  },
-  'side-plank': {
-    view: { yaw: 0, pitch: 10 },
-    ground: 'mat',
-    fists: 'right',
-    keyframes: [
+      { ...PRONE, hands: { angle: -8, spread: 8 } },
       {
-        pin: { joint: 'rightElbow', at: [-50, 4] },
-        torso: 154,
-        turn: 90,
-        sideBend: -25,
-        rightHand: { angle: -26, spread: 39, rotation: -35, flexion: 90 },
-        leftHand: HAND_ON_HIP,
-        rightFoot: { angle: -26, spread: -24 },
-        leftFoot: { angle: -26, spread: 20 },
-      },
-      {
-        torso: 163,
-        sideBend: 0,
-        rightHand: { angle: -17, spread: 73, rotation: -35, flexion: 90 },
-        rightFoot: { angle: -17, spread: -2 },
-        leftFoot: { angle: -17, spread: -2 },
-        holdMs: 2500,
+        hip: [0, 10.6],
+        torso: 10,
+        spine: -24,
+        head: 8,
+        hands: { angle: 14, spread: 8 },
+        feet: { angle: -190, endFlexion: -55 },
+        holdMs: 2000,
       },
     ],
   },
   'russian-twists': {
-    view: { yaw: 62, pitch: 18 },
+    view: { yaw: 48, pitch: 16 },
     ground: 'mat',
     fists: 'both',
     frontParts: ['rightShin', 'rightThigh'],
     keyframes: [
       {
         hip: [0, 10.5],
-        torso: 120,
-        spine: 12,
+        torso: 124,
+        spine: 8,
         head: 14,
         twist: -55,
         hands: { relativeTo: 'chest', at: [34, -18, 3], pole: [0, -1, 1] },
@@ -71,16 +41,40 @@ export const CORE_DEMONSTRATIONS: CategoryDemonstrations<'core'> = {
       { twist: 55 },
     ],
   },
+  'seated-knee-tucks': {
+    ground: 'mat',
+    keyPoseIndex: 0,
+    keyframes: [
+      {
+        hip: [0, 10.5],
+        torso: 116,
+        spine: 14,
+        head: 10,
+        hands: { at: [-30, 0, 22] },
+        feet: { angle: 68, flexion: 110, endFlexion: -25 },
+      },
+      {
+        torso: 136,
+        head: 22,
+        feet: { angle: 15, flexion: 5, endFlexion: -30 },
+      },
+    ],
+  },
   'standing-side-crunches': {
     view: 'front',
     isAlternating: true,
     backParts: ['rightForearm', 'leftForearm'],
     keyframes: [
-      { ...STANDING, hands: HAND_BEHIND_HEAD, durationMs: 700 },
       {
-        hip: [1, 'auto', -5],
-        sideBend: 48,
-        rightFoot: { at: [12, 56, 44], turnout: 70, pitch: -35 },
+        ...STANDING,
+        hands: HAND_BEHIND_HEAD,
+        feet: { at: [13, 0, 16] },
+        durationMs: 700,
+      },
+      {
+        hip: [1, 'auto', -12],
+        sideBend: 44,
+        rightFoot: { at: [12, 52, 40], turnout: 70, pitch: -35 },
         durationMs: 700,
       },
     ],
