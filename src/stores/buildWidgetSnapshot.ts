@@ -33,7 +33,7 @@ export function buildWidgetSnapshot(
             return translator.t('common.restDay');
           case 'inProgress':
           case 'allDone':
-            return translator.t('widget.doneCount', {
+            return translator.t('home.doneCount', {
               done: completedCount,
               total: dueCount,
             });

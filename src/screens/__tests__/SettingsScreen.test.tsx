@@ -71,3 +71,10 @@ it('removes the scheduling error after a successful retry', async () => {
   await pressControl(/^Couldn’t update the reminder/);
   expect(screen.queryByText('Couldn’t update the reminder')).toBeNull();
 });
+
+it('shows the reminder hours as times in Spanish', async () => {
+  await openSettings();
+  await pressControl(/^Language/);
+  await pressControl('Español', 'radio');
+  expect(screen.getByRole('radio', { name: '20:00' })).toBeChecked();
+});

@@ -36,7 +36,8 @@ export function ReminderGroup(): ReactElement {
           label={t('reminder.time')}
           options={REMINDER_HOURS.map(value => ({
             value,
-            label: formatHour(value),
+            // Spanish formats an hour as a bare number, so its string adds the minutes.
+            label: t('reminder.hourOption', { hour: formatHour(value) }),
           }))}
           value={settings.reminderHour}
           onChange={reminderHour => updateSettings({ reminderHour })}

@@ -232,6 +232,23 @@ describe('permission', () => {
     expect(isReminderOn(app)).toBe(true);
   });
 
+  it('is requested after restoring a backup that has the reminder on', async () => {
+    const { app, reminders } = await launchWithReminder();
+    const { fileTransfer } = app.services;
+    const runBackupAction = actionName =>
+      Promise.all([
+        app.backupStore.getState()[actionName](),
+        jest.advanceTimersByTimeAsync(1_000),
+      ]);
+    await runBackupAction('exportBackup');
+    fileTransfer.fileToPick = fileTransfer.exportedFiles[0];
+    await runBackupAction('pickBackup');
+    reminders.permissionStatus = 'denied';
+    reminders.calls.length = 0;
+    await runBackupAction('confirmRestore');
+    expect(reminders.calls).toContain('requestPermission');
+  });
+
   it('for exact alarms schedules every reminder again', async () => {
     const { app, reminders } = await launchWithReminder({
       isExactAlarmAllowed: false,
