@@ -11,7 +11,7 @@ test.beforeEach(async ({ page }) => {
 test('acceptance 12: Delete all leaves no workouts in Stats', async ({
   page,
 }) => {
-  await getButton(page, 'Delete everything').tap();
+  await getButton(page, 'Delete all').tap();
   await expect(getButton(page, 'Add your first exercise')).toBeVisible();
   await page.getByRole('tab', { name: 'Stats' }).tap();
   await expect(page.getByText('No workouts yet')).toBeVisible();

@@ -95,8 +95,7 @@ export function createLockStore(
       store.setState({ status: 'readFailed' });
       return;
     }
-    // After a restore, `lockOn` describes the backup and not this device.
-    const wasLockOn = settingsStore.getState().settings.lockOn && !wasUnlocked;
+    const wasLockOn = settingsStore.getState().settings.lockOn;
     applyPasscodeHash(hashResult.value);
     if (passcodeHash === null && wasLockOn) {
       store.setState({ isPasscodeMissing: true });

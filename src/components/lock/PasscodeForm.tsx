@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLayout } from '../../hooks/useLayout';
+import { useTextStyle } from '../../hooks/useTextStyle';
 import { spacing } from '../../theme/spacing';
 import { AppIcon } from '../artwork/AppIcon';
 import { AppText } from '../common/AppText';
@@ -57,9 +58,13 @@ export function PasscodeForm({
   const { height, isCompact, isLandscape, isLargeText } = useLayout();
   const entry = usePasscodeEntry(onSubmit);
   useAnnouncement(announcement ?? `${title} ${message}`.trim());
-  const isTall = height >= TALL_MIN_HEIGHT;
-  const metrics = isTall ? TALL_METRICS : SHORT_METRICS;
+  const metrics = height >= TALL_MIN_HEIGHT ? TALL_METRICS : SHORT_METRICS;
   const isSideBySide = isLandscape && isCompact;
+  // Two lines are reserved, so that an error does not move the dots.
+  const { lineHeight = 0 } = useTextStyle({
+    variant: 'caption',
+    maxFontScale: metrics.maxFontScale,
+  });
 
   const prompt = (
     <ScrollView
@@ -85,7 +90,10 @@ export function PasscodeForm({
         tone={errorMessage ? 'danger' : 'textSecondary'}
         align="center"
         maxFontScale={metrics.maxFontScale}
-        style={styles.message}
+        style={[
+          styles.message,
+          { minHeight: 2 * lineHeight, marginBottom: metrics.promptGap },
+        ]}
       >
         {errorMessage ?? message}
       </AppText>
@@ -114,7 +122,9 @@ export function PasscodeForm({
     <View style={styles.form}>
       {prompt}
       {keypad}
-      <View style={[styles.footer, isTall && styles.tallFooter]}>{footer}</View>
+      <View style={[styles.footer, !isCompact && styles.regularFooter]}>
+        {footer}
+      </View>
     </View>
   );
 }
@@ -129,10 +139,10 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', gap: spacing.lg },
   pane: { flex: 1, justifyContent: 'center' },
-  topPrompt: { flexGrow: 2.5, flexBasis: 0 },
+  topPrompt: { flexGrow: 5, flexBasis: 0 },
   sidePrompt: { flexGrow: 0 },
   prompt: { flexGrow: 1, alignItems: 'center', justifyContent: 'flex-end' },
-  message: { minHeight: 34, maxWidth: 340, marginBottom: spacing.sm },
+  message: { maxWidth: 340 },
   footer: { alignItems: 'center', paddingVertical: spacing.sm },
-  tallFooter: { flex: 1, paddingTop: spacing.lg },
+  regularFooter: { flexGrow: 1, paddingTop: spacing.lg },
 });

@@ -200,7 +200,7 @@ describe('with a forgotten passcode and no biometrics', () => {
   });
 
   it('opens the empty Home after a confirmed Delete all', async () => {
-    await pressControl('Delete everything');
+    await pressControl('Delete all');
     expect(
       screen.getByRole('button', { name: 'Add your first exercise' }),
     ).toBeVisible();
@@ -214,7 +214,7 @@ describe('with a forgotten passcode and no biometrics', () => {
 
   it('shows a failed Delete all on the Lock screen', async () => {
     services.storage.shouldFailWrites = true;
-    await pressControl('Delete everything');
+    await pressControl('Delete all');
     expect(screen.getByText(/^Your data could not be deleted/)).toBeVisible();
     expect(queryHomeTab()).toBeNull();
   });

@@ -55,6 +55,33 @@ it('drops a failed write that awaits its retry', async () => {
   expect(listDataKeys()).toEqual([]);
 });
 
+it('cancels the pending reminders', async () => {
+  const { reminders } = app.services;
+  app.settingsStore.getState().updateSettings({ reminderOn: true });
+  await advanceClock(app, 0);
+  expect(reminders.getPendingReminders()).toHaveLength(30);
+  await deleteAllData();
+  expect(reminders.getPendingReminders()).toEqual([]);
+});
+
+it('clears the widget', async () => {
+  const { homeWidget } = app.services;
+  await jest.advanceTimersByTimeAsync(10_000);
+  expect(homeWidget.getVisibleEntry().state).toBe('inProgress');
+  await deleteAllData();
+  expect(homeWidget.getVisibleEntry().state).toBe('noExercises');
+});
+
+it('stores only an empty widget snapshot', async () => {
+  await deleteAllData();
+  const { entries } = JSON.parse(
+    app.services.storage.data.primary.get('v1/widgetSnapshot'),
+  );
+  expect(new Set(entries.map(entry => entry.state))).toEqual(
+    new Set(['noExercises']),
+  );
+});
+
 it('removes the keychain item', async () => {
   await deleteAllData();
   expect(app.services.passcodeStorage.passcodeHash).toBeNull();

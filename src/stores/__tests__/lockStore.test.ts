@@ -2,6 +2,7 @@ import { relaunchFakeServices } from '../../../dev/fakes/createFakeServices';
 import { TEST_PASSCODE } from '../../../dev/testPasscode';
 import {
   advanceClock,
+  getCurrentStores,
   getDayReps,
   launchStores,
   relaunchStores,
@@ -177,6 +178,33 @@ describe('with the lock on', () => {
     resolveRead(null);
     await advanceClock(app, 0);
     expect(getLock().status).toBe('loading');
+  });
+
+  describe('after a restore', () => {
+    beforeEach(async () => {
+      const { fileTransfer } = app.services;
+      const { confirmRestore, exportBackup, pickBackup } =
+        app.backupStore.getState();
+      const previousStore = app.lockStore;
+      saveGoal(app, 'push-ups');
+      void exportBackup().then(async () => {
+        fileTransfer.fileToPick = fileTransfer.exportedFiles[0];
+        await pickBackup();
+        await confirmRestore();
+      });
+      await jest.advanceTimersByTimeAsync(1_000);
+      app = getCurrentStores(app);
+      expect(app.lockStore).not.toBe(previousStore);
+    });
+
+    it('is unlocked with the lock still on', () => {
+      expect(getLock()).toMatchObject({ status: 'unlocked', isLockOn: true });
+    });
+
+    it('locks after 61 s in the background', async () => {
+      await suspendApp(app.services, 61_000);
+      expect(getLock().status).toBe('locked');
+    });
   });
 
   describe('after a keychain read error', () => {
