@@ -5,8 +5,7 @@ const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_WIDTH = 36;
 const BAR_WIDTH_RATIO = 0.66;
 const LABEL_GAP = 2;
-/** In ems. Characters from U+1100 on, which include Korean and Japanese, take one em. */
-const LATIN_CHARACTER_WIDTH = 0.62;
+const NARROW_CHARACTER = /[\s.,ijl]/;
 
 export interface ChartBar {
   /** Unique in its chart, and stable when the data changes. */
@@ -69,8 +68,7 @@ export function calculateLabelFrame(
   fontSize: number,
 ): LabelFrame {
   const emCount = [...text].reduce(
-    (sum, character) =>
-      sum + (character < '\u1100' ? LATIN_CHARACTER_WIDTH : 1),
+    (sum, character) => sum + estimateCharacterWidth(character),
     0,
   );
   const width = emCount * fontSize;
@@ -78,21 +76,21 @@ export function calculateLabelFrame(
   return { text, width, left: Math.max(0, Math.min(chartWidth - width, left)) };
 }
 
-/** Of two labels that would overlap, keeps the later one. */
+/** While labels overlap, drops every second one, counted from the last. */
 export function calculateAxisLabelFrames(
   barFrames: readonly BarFrame[],
   chartWidth: number,
   fontSize: number,
 ): LabelFrame[] {
-  const labelFrames: LabelFrame[] = [];
-  for (const barFrame of [...barFrames].reverse()) {
-    const text = barFrame.bar.axisLabel;
-    if (text) {
-      const frame = calculateLabelFrame(text, barFrame, chartWidth, fontSize);
-      if (!labelFrames.some(otherFrame => hasOverlap(frame, otherFrame))) {
-        labelFrames.unshift(frame);
-      }
-    }
+  let labelFrames = barFrames.flatMap(frame =>
+    frame.bar.axisLabel
+      ? calculateLabelFrame(frame.bar.axisLabel, frame, chartWidth, fontSize)
+      : [],
+  );
+  while (hasOverlappingPair(labelFrames)) {
+    labelFrames = labelFrames.filter(
+      (_, index, { length }) => (length - index) % 2 === 1,
+    );
   }
   return labelFrames;
 }
@@ -105,6 +103,21 @@ export function findMaxBarHeight(
   return Math.max(
     ...barFrames.map(frame => (hasOverlap(frame, span) ? frame.height : 0)),
   );
+}
+
+function hasOverlappingPair(spans: readonly HorizontalSpan[]): boolean {
+  return spans.some((span, index) => {
+    const nextSpan = spans[index + 1];
+    return nextSpan !== undefined && hasOverlap(span, nextSpan);
+  });
+}
+
+/** In ems. Characters from U+1100 on include Korean and Japanese. */
+function estimateCharacterWidth(character: string): number {
+  if (NARROW_CHARACTER.test(character)) {
+    return 0.3;
+  }
+  return character < '\u1100' ? 0.62 : 1;
 }
 
 function hasOverlap(first: HorizontalSpan, second: HorizontalSpan): boolean {

@@ -100,7 +100,9 @@ export function calculateOverallStats(
 export function listTrainedExerciseIds(days: readonly TrainingDay[]): string[] {
   const exerciseIds = new Set<string>();
   for (const { summary } of days) {
-    for (const { exerciseId, reps } of summary) {
+    // Without a JIT, an index is about twice as fast as an iterator per date.
+    for (let index = 0; index < summary.length; index += 1) {
+      const { exerciseId, reps } = summary[index]!;
       if (reps > 0) {
         exerciseIds.add(exerciseId);
       }

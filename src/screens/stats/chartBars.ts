@@ -2,6 +2,8 @@ import type { TFunction } from 'i18next';
 import type { ChartBar } from '../../components/stats/chartLayout';
 import type { ExerciseMode } from '../../domain/exercise';
 import {
+  addDays,
+  getMonthEnd,
   getMonthStart,
   getWeekday,
   listWeekdays,
@@ -35,7 +37,8 @@ export function createHourBars(
   { t, formatters, mode }: BarFormat,
 ): ChartBar[] {
   return repsByHour.map((value, hour) => {
-    const title = formatters.formatHour(hour);
+    // Spanish formats an hour as a bare number, so its string adds the unit.
+    const title = t('stats.hour', { hour: formatters.formatHour(hour) });
     return {
       key: String(hour),
       value,
@@ -108,10 +111,15 @@ function formatAxisLabel(
       return indexFromEnd % DAY_LABEL_INTERVAL === 0
         ? formatters.formatMonthDay(startDate)
         : undefined;
-    case 'week':
-      return index === 0 || getMonthStart(endDate) >= startDate
+    case 'week': {
+      const containsMonthStart = getMonthStart(endDate) >= startDate;
+      const isFirstWithRoom =
+        index === 0 &&
+        addDays(endDate, WEEKDAYS.length) <= getMonthEnd(endDate);
+      return containsMonthStart || isFirstWithRoom
         ? formatters.formatShortMonth(endDate)
         : undefined;
+    }
     case 'month':
       if (periods.length > MAX_LABELED_MONTH_COUNT) {
         return startDate.endsWith('-01-01') ? startDate.slice(0, 4) : undefined;
