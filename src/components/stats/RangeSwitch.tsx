@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { startTransition, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StatsRange } from '../../domain/statistics/statsRange';
 import { SegmentedControl } from '../common/SegmentedControl';
@@ -23,7 +23,8 @@ export function RangeSwitch({
         label: t(`stats.ranges.${range}`),
       }))}
       value={value}
-      onChange={onChange}
+      // A transition renders the new charts in time slices.
+      onChange={range => startTransition(() => onChange(range))}
     />
   );
 }

@@ -49,6 +49,7 @@ export function calculateExerciseStats(
     Math.max(MIN_ALL_TIME_DAY_COUNT, lifetimeDayCount),
   );
   const days = sliceRecentDays(timeline, dayCount);
+  const dayOffset = dayCount - days.length;
   const repsByDay = createHistogram(dayCount);
   const repsByHour = createHistogram(HOURS_PER_DAY);
   const repsByWeekday = createHistogram(WEEKDAYS.length);
@@ -57,16 +58,16 @@ export function calculateExerciseStats(
   let averagedDayCount = 0;
   let bestSet: RepRecord = { reps: 0, localDate: todayDate };
   let bestDay = bestSet;
-  let dayIndex = dayCount - days.length;
 
-  for (const day of days) {
+  for (let dayIndex = 0; dayIndex < days.length; dayIndex += 1) {
+    const day = days[dayIndex]!;
     const dayExercise = findDayExercise(day.summary, exerciseId);
     if (dayExercise && dayExercise.reps > 0) {
       const { reps } = dayExercise;
       totalReps += reps;
       setCount += countSets(reps, day.goals.get(exerciseId));
       averagedDayCount += 1;
-      repsByDay[dayIndex] = reps;
+      repsByDay[dayOffset + dayIndex] = reps;
       repsByWeekday[day.weekday]! += reps;
       addHourReps(repsByHour, dayExercise.repsByHour);
       if (dayExercise.bestSet > bestSet.reps) {
@@ -78,7 +79,6 @@ export function calculateExerciseStats(
     } else if (isExerciseMissed(day, exerciseId, todayDate)) {
       averagedDayCount += 1;
     }
-    dayIndex += 1;
   }
 
   return {

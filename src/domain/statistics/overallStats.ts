@@ -100,9 +100,7 @@ export function calculateOverallStats(
 export function listTrainedExerciseIds(days: readonly TrainingDay[]): string[] {
   const exerciseIds = new Set<string>();
   for (const { summary } of days) {
-    // Without a JIT, an index is about twice as fast as an iterator per date.
-    for (let index = 0; index < summary.length; index += 1) {
-      const { exerciseId, reps } = summary[index]!;
+    for (const { exerciseId, reps } of summary) {
       if (reps > 0) {
         exerciseIds.add(exerciseId);
       }

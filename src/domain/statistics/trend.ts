@@ -1,7 +1,7 @@
 import {
   addDays,
   countDaysBetween,
-  getMonthEnd,
+  getMonthStart,
   getWeekStart,
   listDates,
   type LocalDate,
@@ -40,11 +40,13 @@ export function calculateTrend(
     return { unit: 'day', periods: listDailyPeriods(dailyReps) };
   }
   if (dayCount <= MAX_WEEKLY_TREND_DAYS) {
-    const getWeekEnd = (localDate: LocalDate): LocalDate =>
-      addDays(getWeekStart(localDate, firstWeekday), 6);
-    return { unit: 'week', periods: sumPeriods(dailyReps, getWeekEnd) };
+    const getNextWeekStart = (localDate: LocalDate): LocalDate =>
+      addDays(getWeekStart(localDate, firstWeekday), 7);
+    return { unit: 'week', periods: sumPeriods(dailyReps, getNextWeekStart) };
   }
-  return { unit: 'month', periods: sumPeriods(dailyReps, getMonthEnd) };
+  const getNextMonthStart = (localDate: LocalDate): LocalDate =>
+    getMonthStart(localDate, 1);
+  return { unit: 'month', periods: sumPeriods(dailyReps, getNextMonthStart) };
 }
 
 function listDailyPeriods({ startDate, repsByDay }: DailyReps): TrendPeriod[] {
@@ -59,20 +61,23 @@ function listDailyPeriods({ startDate, repsByDay }: DailyReps): TrendPeriod[] {
 
 function sumPeriods(
   { startDate: firstDate, repsByDay }: DailyReps,
-  getPeriodEnd: (localDate: LocalDate) => LocalDate,
+  getNextPeriodStart: (localDate: LocalDate) => LocalDate,
 ): TrendPeriod[] {
-  const lastDate = addDays(firstDate, repsByDay.length - 1);
   const periods: TrendPeriod[] = [];
+  let startDate = firstDate;
   let startIndex = 0;
   while (startIndex < repsByDay.length) {
-    const startDate = addDays(firstDate, startIndex);
-    const periodEnd = getPeriodEnd(startDate);
-    const endIndex = countDaysBetween(firstDate, periodEnd) + 1;
+    const nextStartDate = getNextPeriodStart(startDate);
+    const endIndex = Math.min(
+      repsByDay.length,
+      countDaysBetween(firstDate, nextStartDate),
+    );
     periods.push({
       startDate,
-      endDate: periodEnd < lastDate ? periodEnd : lastDate,
+      endDate: addDays(firstDate, endIndex - 1),
       reps: sumValues(repsByDay.slice(startIndex, endIndex)),
     });
+    startDate = nextStartDate;
     startIndex = endIndex;
   }
   return periods;

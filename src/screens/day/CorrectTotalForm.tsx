@@ -39,10 +39,8 @@ export function CorrectTotalForm({
   const formatters = useFormatters();
   const { counterStore } = useStores();
   const { name, mode } = useExerciseResolver()(exerciseId);
-  // A total typed before midnight belongs to the date on which the form opened.
-  const [correctedDate] = useState(localDate);
   const { getDay, todayDate } = useTrainingDays();
-  const day = getDay(correctedDate);
+  const day = getDay(localDate);
   const [typedText, setTypedText] = useState<string>();
   const [status, setStatus] = useState<SubmitStatus>('idle');
   const [isConfirming, setIsConfirming] = useState(false);
@@ -63,7 +61,7 @@ export function CorrectTotalForm({
     setStatus('saving');
     counterStore
       .getState()
-      .correctTotal(exerciseId, correctedDate, total)
+      .correctTotal(exerciseId, localDate, total)
       .then(onSaved, () => {
         setStatus('failed');
         setIsConfirming(false);
@@ -90,7 +88,7 @@ export function CorrectTotalForm({
   return (
     <>
       <AppText weight="medium" tone="textSecondary" maxFontScale={1.4}>
-        {name} · {formatDayTitle(formatters, correctedDate, todayDate)}
+        {name} · {formatDayTitle(formatters, localDate, todayDate)}
       </AppText>
       {isConfirming ? (
         <HighTotalConfirmation

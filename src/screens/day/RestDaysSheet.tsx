@@ -57,7 +57,7 @@ export function RestDaysSheet({
   function saveSelection(isRest: boolean): void {
     const { setRestDates } = activityStore.getState();
     const changedDates = setRestDates(selectedDates, isRest);
-    onClose();
+    handleClose();
     toastStore.getState().showToast(
       t(isRest ? 'day.restDays.marked' : 'day.restDays.unmarked', {
         count: changedDates.length,
@@ -69,16 +69,16 @@ export function RestDaysSheet({
     );
   }
 
-  function handleClosed(): void {
+  function handleClose(): void {
     setSelection(null);
-    onClosed?.();
+    onClose();
   }
 
   return (
     <Sheet
       isVisible={isVisible}
-      onClose={onClose}
-      onClosed={handleClosed}
+      onClose={handleClose}
+      onClosed={onClosed}
       title={t('day.restDays.title')}
       accessory={
         <Badge
