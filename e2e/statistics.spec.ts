@@ -87,6 +87,7 @@ test('opens a day of an earlier month from the calendar', async ({ page }) => {
 
 test('shows five years as monthly bars', async ({ page }) => {
   await openStats(page, 'five-years');
+  await expect(page.getByText('Wed', { exact: true })).toBeVisible();
   await openPushUps(page);
   await expect(page.getByText('over 1,826 days')).toBeVisible();
   await expect(

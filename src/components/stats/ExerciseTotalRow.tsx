@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { NamedExercise } from '../../data/resolveExercise';
 import type { ExerciseTotal } from '../../domain/statistics/overallStats';
 import { useTheme } from '../../hooks/useTheme';
