@@ -57,7 +57,7 @@ export async function startDevice(
   }
   applyQuery(query, services);
   if (scenarioName) {
-    await loadScenario(scenarioName, services);
+    await loadScenario(scenarioName, services, Number(query.get('seed') ?? 1));
   }
   // A phone has its fonts before the first layout.
   await Promise.all([...document.fonts].map(fontFace => fontFace.load()));

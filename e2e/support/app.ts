@@ -8,6 +8,8 @@ const LAUNCH_TIMEOUT_MS = 120_000;
 export interface OpenAppOptions {
   /** Without one, the app starts as a fresh install. */
   scenario?: string;
+  /** The seed of the scenario's generated history. */
+  seed?: number;
   /** An ISO 8601 time. Defaults to noon UTC on Monday, March 1, 2027. */
   now?: string;
   timeZone?: string;
@@ -31,6 +33,7 @@ export async function openApp(
   page: Page,
   {
     scenario = '',
+    seed = 1,
     now = '2027-03-01T12:00:00Z',
     timeZone = '',
     isClockFrozen = false,
@@ -42,6 +45,7 @@ export async function openApp(
     frame: 'off',
     reset: '',
     scenario,
+    seed: String(seed),
     now,
     timeZone,
     clock: isClockFrozen ? 'frozen' : 'running',

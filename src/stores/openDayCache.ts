@@ -19,6 +19,10 @@ export function openDayCache(
   const { i18n, services, storage, storageStatusStore, toastStore } = context;
   const { chunkKeysByDate } = launchData;
   let isDataLossReported = false;
+  let isDisposed = false;
+  context.addCleanup(() => {
+    isDisposed = true;
+  });
 
   function applyRepair({ entries, hasDataLoss }: Repair): void {
     storage.enqueueWrite(entries);
@@ -52,6 +56,10 @@ export function openDayCache(
     for (;;) {
       try {
         const result = await read();
+        if (isDisposed) {
+          // Storage is being replaced, so the result would look corrupted. The load is abandoned.
+          return await new Promise<never>(() => undefined);
+        }
         storageStatusStore.setState({ hasReadError: false });
         return result;
       } catch {

@@ -18,8 +18,8 @@ export interface StoreContext {
   initialDocuments: Documents;
   /** True when `restartApp` began this launch while the app was unlocked. */
   wasUnlocked: boolean;
-  /** `cleanup` runs when the stores are disposed. */
-  addCleanup: (cleanup: () => void) => void;
+  /** `cleanup` runs when the stores are disposed. A restart awaits its result. */
+  addCleanup: (cleanup: () => unknown) => void;
   /**
    * Disposes the stores, drops queued writes, runs `changeStorage` and launches
    * again from what is stored. If `changeStorage` fails, it rejects after that launch.
