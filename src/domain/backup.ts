@@ -1,4 +1,6 @@
+import type { GoalRevision } from './goal';
 import type { LocalDate } from './localDate';
+import { countCollectedExercises } from './rewards/rewardRule';
 
 export const MAX_BACKUP_MEGABYTES = 200;
 
@@ -43,7 +45,7 @@ export interface DayTotal {
 /** `days` must be in date order. */
 export function createHistoryOverview(
   days: readonly DayTotal[],
-  goalRevisions: readonly { exerciseId: string }[],
+  goalRevisions: readonly GoalRevision[],
 ): HistoryOverview {
   const activeDays = days.filter(day => day.totalReps > 0);
   const startDate = activeDays.at(0)?.localDate;
@@ -52,6 +54,6 @@ export function createHistoryOverview(
     dateRange: startDate && endDate ? { startDate, endDate } : null,
     activeDayCount: activeDays.length,
     totalReps: activeDays.reduce((total, day) => total + day.totalReps, 0),
-    exerciseCount: new Set(goalRevisions.map(goal => goal.exerciseId)).size,
+    exerciseCount: countCollectedExercises(goalRevisions),
   };
 }

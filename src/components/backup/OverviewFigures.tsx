@@ -28,8 +28,8 @@ export function OverviewFigures({
   const { dateRange, activeDayCount, totalReps, exerciseCount } = overview;
   const figures = [
     { label: t('backup.overview.activeDays'), value: activeDayCount },
-    { label: t('backup.overview.reps'), value: totalReps },
     { label: t('backup.overview.exercises'), value: exerciseCount },
+    { label: t('backup.overview.reps'), value: totalReps },
   ];
   const dateRangeText = dateRange
     ? [...new Set([dateRange.startDate, dateRange.endDate])]
@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     rowGap: spacing.sm,
   },
-  figure: { flexGrow: 1, minWidth: '26%' },
+  figure: { minWidth: '28%' },
 });
