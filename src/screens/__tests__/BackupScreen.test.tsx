@@ -1,5 +1,6 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { FROZEN_BACKUP } from '../../storage/__tests__/fixtures/frozenBackup';
+import { advanceTimers } from '../../test-utils/advanceTimers';
 import { pressControl, renderApp } from '../../test-utils/renderApp';
 
 async function openBackupScreen() {
@@ -13,6 +14,7 @@ async function pickFile(text: string) {
   const services = await openBackupScreen();
   services.fileTransfer.fileToPick = { text };
   await pressControl(/^Restore from a backup/);
+  return services;
 }
 
 it('disables the CSV export before the first workout', async () => {
@@ -31,8 +33,11 @@ it('shows what a picked backup holds', async () => {
 });
 
 it('opens Home with the backup’s exercises after the confirmation', async () => {
-  await pickFile(FROZEN_BACKUP);
-  await pressControl('Replace my data');
+  const { storage } = await pickFile(FROZEN_BACKUP);
+  // Without a delay, `act` batches the restart's unmount away.
+  storage.writeDelayMs = 50;
+  fireEvent.press(screen.getByRole('button', { name: 'Replace my data' }));
+  await advanceTimers(1_000);
   expect(screen.getByText('Backup restored')).toBeOnTheScreen();
   expect(screen.getByText('Squat, "deep"')).toBeOnTheScreen();
 });

@@ -204,6 +204,7 @@ export class BackupParser {
   }
 
   private addEndRecord(record: EndRecord): void {
+    this.closeDay();
     if (
       this.chunkCount < record.chunkCount ||
       this.documents.size < record.documentCount
@@ -216,7 +217,6 @@ export class BackupParser {
     ) {
       this.rejectLine('countMismatch');
     }
-    this.closeDay();
     this.hasEndRecord = true;
   }
 }

@@ -128,12 +128,13 @@ describe.each([
       for (let writeNumber = 1; writeNumber <= writeCount; writeNumber += 1) {
         const app = await launchApp();
         await pickBackupText(app, FROZEN_BACKUP);
-        const killPromise = app.services.storage.killProcessAtWrite(
-          writeNumber,
-          { isApplied },
-        );
+        app.services.storage.resetLog();
+        void app.services.storage.killProcessAtWrite(writeNumber, {
+          isApplied,
+        });
         void app.backupStore.getState().confirmRestore();
-        await killPromise;
+        await jest.advanceTimersByTimeAsync(0);
+        expect(app.services.storage.writeCount).toBe(writeNumber);
         resultTexts.add(await exportBackupText(await relaunchStores(app)));
       }
       expect([...resultTexts]).toEqual([oldText, newText]);

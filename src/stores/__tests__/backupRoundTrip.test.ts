@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { canCorrectTotal } from '../../domain/correction';
 import { addDays } from '../../domain/localDate';
 import { calculateExerciseStats } from '../../domain/statistics/exerciseStats';
 import { calculateOverallStats } from '../../domain/statistics/overallStats';
@@ -27,10 +28,15 @@ const ACTIONS: Record<string, Action> = {
     app.counterStore.getState().addFiveReps(exerciseId),
   removeRep: (app, exerciseId) =>
     app.counterStore.getState().removeRep(exerciseId),
-  correctTotal: (app, exerciseId, amount) =>
-    app.counterStore
-      .getState()
-      .correctTotal(exerciseId, getRecentDate(app, amount), amount * 7),
+  correctTotal: async (app, exerciseId, amount) => {
+    const { getDay, today } = app.activityStore.getState();
+    const localDate = getRecentDate(app, amount);
+    if (canCorrectTotal(getDay(localDate), exerciseId, today.localDate)) {
+      await app.counterStore
+        .getState()
+        .correctTotal(exerciseId, localDate, amount * 7);
+    }
+  },
   saveGoal: (app, exerciseId, amount) =>
     saveGoal(app, exerciseId, {
       repsPerSet: amount,
