@@ -82,3 +82,22 @@ test('keeps the scroll position after How-to closes', async ({ page }) => {
 
   await expect(row).toBeInViewport();
 });
+
+test('keeps the search field focused when new results reset the scroll position', async ({
+  page,
+}) => {
+  await openApp(page);
+  await openCatalog(page);
+  const searchField = page.getByRole('searchbox');
+  await searchField.fill('s');
+  await expect(page.getByRole('heading', { name: 'Results' })).toBeVisible();
+  await page
+    .getByTestId('catalog-list')
+    .getByRole('button')
+    .nth(15)
+    .scrollIntoViewIfNeeded();
+  await searchField.pressSequentially('quats', { delay: 200 });
+
+  await expect(searchField).toHaveValue('squats');
+  await expect(getCatalogRow(page, 'Squats')).toBeInViewport();
+});

@@ -1,5 +1,17 @@
-import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
-import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
+import {
+  memo,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  type ReactElement,
+} from 'react';
+import {
+  FlatList,
+  Keyboard,
+  StyleSheet,
+  type ListRenderItem,
+} from 'react-native';
 import type { CatalogEntry } from '../../data/catalog/catalogEntries';
 import type { GoalsInForce } from '../../domain/goal';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -24,6 +36,8 @@ function CatalogListView({
 }: CatalogListProps): ReactElement {
   const { formatNumber } = useFormatters();
   const listRef = useRef<FlatList<CatalogEntry>>(null);
+  // The screen opens first, and its rows follow in a time-sliced render.
+  const areRowsReady = useDeferredValue(true, false);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -45,7 +59,7 @@ function CatalogListView({
     <FlatList
       ref={listRef}
       testID="catalog-list"
-      data={entries}
+      data={areRowsReady ? entries : []}
       renderItem={renderRow}
       ListHeaderComponent={
         <SectionLabel label={title} detail={formatNumber(entries.length)} />
@@ -54,7 +68,7 @@ function CatalogListView({
       initialNumToRender={8}
       maxToRenderPerBatch={3}
       windowSize={5}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

@@ -46,6 +46,9 @@ export function CatalogPane({
   const listQuery = useDeferredValue(query.trim());
   const listCategory = useDeferredValue(category);
   const entries = useFilteredEntries(listQuery, listCategory);
+  const listTitle = t(
+    listQuery === '' ? `categories.${listCategory}` : 'catalog.search.results',
+  );
 
   const handleSelectCategory = useCallback((nextCategory: ExerciseCategory) => {
     setCategory(nextCategory);
@@ -77,11 +80,9 @@ export function CatalogPane({
       />
       {entries.length > 0 ? (
         <CatalogList
-          title={t(
-            listQuery === ''
-              ? `categories.${listCategory}`
-              : 'catalog.search.results',
-          )}
+          // A new list starts with one screenful of rows instead of replacing all the mounted ones.
+          key={listTitle}
+          title={listTitle}
           entries={entries}
           goals={goals}
           selectedExerciseId={selectedExerciseId}
