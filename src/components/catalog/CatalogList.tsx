@@ -1,11 +1,4 @@
-import {
-  memo,
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useRef,
-  type ReactElement,
-} from 'react';
+import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
 import {
   FlatList,
   Keyboard,
@@ -36,8 +29,6 @@ function CatalogListView({
 }: CatalogListProps): ReactElement {
   const { formatNumber } = useFormatters();
   const listRef = useRef<FlatList<CatalogEntry>>(null);
-  // The screen opens first, and its rows follow in a time-sliced render.
-  const areRowsReady = useDeferredValue(true, false);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -59,7 +50,7 @@ function CatalogListView({
     <FlatList
       ref={listRef}
       testID="catalog-list"
-      data={areRowsReady ? entries : []}
+      data={entries}
       renderItem={renderRow}
       ListHeaderComponent={
         <SectionLabel label={title} detail={formatNumber(entries.length)} />

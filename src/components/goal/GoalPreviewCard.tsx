@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ExerciseMode } from '../../domain/exercise';
@@ -8,6 +8,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme/spacing';
 import { Barbell } from '../barbell/Barbell';
+import { BARBELL_HEIGHT, BARBELL_WIDTH } from '../barbell/barbellLayout';
 import { AppText } from '../common/AppText';
 import { HeroCard } from '../common/HeroCard';
 
@@ -32,6 +33,8 @@ export function GoalPreviewCard({
   const { targetFontSize, barbellWidth } = isCompact
     ? COMPACT_METRICS
     : REGULAR_METRICS;
+  // The plates follow in a time-sliced render, so that they do not delay the screen.
+  const isBarbellReady = useDeferredValue(true, false);
   const dailyTarget = getDailyTarget(goal);
   return (
     <HeroCard style={[styles.card, isCompact && isLandscape && styles.row]}>
@@ -54,18 +57,23 @@ export function GoalPreviewCard({
           {t(`goal.dailyUnit.${mode}`, { count: dailyTarget })}
         </AppText>
       </View>
-      <Barbell
-        plateThemeId={plateThemeId}
-        setCount={goal.setsPerDay}
-        plateCount={goal.setsPerDay}
-        width={barbellWidth}
-      />
+      <View style={[styles.barbell, { width: barbellWidth }]}>
+        {isBarbellReady && (
+          <Barbell
+            plateThemeId={plateThemeId}
+            setCount={goal.setsPerDay}
+            plateCount={goal.setsPerDay}
+            width={barbellWidth}
+          />
+        )}
+      </View>
     </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: spacing.sm },
+  barbell: { aspectRatio: BARBELL_WIDTH / BARBELL_HEIGHT },
   row: {
     flexDirection: 'row',
     justifyContent: 'space-evenly',

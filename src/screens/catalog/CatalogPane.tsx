@@ -7,21 +7,17 @@ import {
   type ReactElement,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CatalogList } from '../../components/catalog/CatalogList';
 import { CategoryTabs } from '../../components/catalog/CategoryTabs';
-import { NoSearchResults } from '../../components/catalog/NoSearchResults';
 import { SearchField } from '../../components/catalog/SearchField';
 import { Button } from '../../components/common/Button';
 import { DetailHeader } from '../../components/common/DetailHeader';
 import { BUILT_IN_EXERCISES } from '../../data/catalog/builtInExercises';
 import type { ExerciseCategory } from '../../domain/exercise';
-import { useStores } from '../../hooks/useStores';
-import { useStoreValue } from '../../hooks/useStoreValue';
+import { CatalogResults } from './CatalogResults';
 import {
   CustomExerciseSheet,
   type CustomExerciseSheetHandle,
 } from './CustomExerciseSheet';
-import { useFilteredEntries } from './useFilteredEntries';
 
 interface CatalogPaneProps {
   selectedExerciseId: string | undefined;
@@ -35,20 +31,13 @@ export function CatalogPane({
   onBack,
 }: CatalogPaneProps): ReactElement {
   const { t } = useTranslation();
-  const goals = useStoreValue(
-    useStores().activityStore,
-    state => state.today.goals,
-  );
   const sheetRef = useRef<CustomExerciseSheetHandle>(null);
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState<ExerciseCategory>('upperBody');
-  // The field and the tabs update first, and the rows follow in an interruptible render.
+  // The field and the tabs render first, and the rows follow in an interruptible render.
   const listQuery = useDeferredValue(query.trim());
   const listCategory = useDeferredValue(category);
-  const entries = useFilteredEntries(listQuery, listCategory);
-  const listTitle = t(
-    listQuery === '' ? `categories.${listCategory}` : 'catalog.search.results',
-  );
+  const areResultsReady = useDeferredValue(true, false);
 
   const handleSelectCategory = useCallback((nextCategory: ExerciseCategory) => {
     setCategory(nextCategory);
@@ -78,20 +67,13 @@ export function CatalogPane({
         selectedCategory={query.trim() === '' ? category : undefined}
         onSelect={handleSelectCategory}
       />
-      {entries.length > 0 ? (
-        <CatalogList
-          // A new list starts with one screenful of rows instead of replacing all the mounted ones.
-          key={listTitle}
-          title={listTitle}
-          entries={entries}
-          goals={goals}
+      {areResultsReady && (
+        <CatalogResults
+          query={listQuery}
+          category={listCategory}
           selectedExerciseId={selectedExerciseId}
-          onOpen={onOpenExercise}
-        />
-      ) : (
-        <NoSearchResults
-          name={listQuery}
-          onCreate={() => sheetRef.current?.openSheet(category, listQuery)}
+          onOpenExercise={onOpenExercise}
+          onCreateExercise={name => sheetRef.current?.openSheet(category, name)}
         />
       )}
       <CustomExerciseSheet

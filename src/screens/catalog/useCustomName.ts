@@ -1,8 +1,10 @@
 import { useRef, useState, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 import type { CustomNameError } from '../../components/catalog/CustomNameField';
+import { listCatalogEntries } from '../../data/catalog/catalogEntries';
 import { validateCustomName } from '../../domain/customExerciseName';
-import { useCatalogEntries } from './useCatalogEntries';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useStores } from '../../hooks/useStores';
 
 interface CustomName {
   /** Props for `CustomNameField`. */
@@ -18,7 +20,8 @@ interface CustomName {
 
 /** The state of a name field. The name of `renamedExerciseId` is not a duplicate. */
 export function useCustomName(renamedExerciseId?: string): CustomName {
-  const entries = useCatalogEntries();
+  const { exerciseStore } = useStores();
+  const language = useLanguage();
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState('');
   const [error, setError] = useState<CustomNameError>();
@@ -31,7 +34,7 @@ export function useCustomName(renamedExerciseId?: string): CustomName {
   function validateName(): string | undefined {
     const validation = validateCustomName(
       text,
-      entries
+      listCatalogEntries(exerciseStore.getState().customExercises, language)
         .filter(({ id }) => id !== renamedExerciseId)
         .map(({ id, name }) => ({ exerciseId: id, name })),
     );

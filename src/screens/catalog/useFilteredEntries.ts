@@ -1,31 +1,37 @@
-import { useDeferredValue, useMemo } from 'react';
-import type { CatalogEntry } from '../../data/catalog/catalogEntries';
+import { useMemo } from 'react';
+import {
+  listCatalogEntries,
+  type CatalogEntry,
+} from '../../data/catalog/catalogEntries';
 import type { ExerciseCategory } from '../../domain/exercise';
 import {
   createSearchIndex,
   searchExercises,
 } from '../../domain/exerciseSearch';
-import { useCatalogEntries } from './useCatalogEntries';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useStores } from '../../hooks/useStores';
+import { useStoreValue } from '../../hooks/useStoreValue';
 
 /** Returns the matches of `query` in all categories, or the entries of `category` if `query` is empty. */
 export function useFilteredEntries(
   query: string,
   category: ExerciseCategory,
 ): readonly CatalogEntry[] {
-  const entries = useCatalogEntries();
-  // Indexing runs after the first render, so that it delays neither the screen nor the first keystroke.
-  const indexedEntries = useDeferredValue(entries, []);
-  const searchIndex = useMemo(
-    () => createSearchIndex(indexedEntries),
-    [indexedEntries],
+  const language = useLanguage();
+  const customExercises = useStoreValue(
+    useStores().exerciseStore,
+    state => state.customExercises,
   );
-  const categoryEntries = useMemo(
-    () => entries.filter(entry => entry.category === category),
-    [category, entries],
+  const entries = useMemo(
+    () => listCatalogEntries(customExercises, language),
+    [customExercises, language],
   );
+  const searchIndex = useMemo(() => createSearchIndex(entries), [entries]);
   return useMemo(
     () =>
-      query === '' ? categoryEntries : searchExercises(searchIndex, query),
-    [categoryEntries, query, searchIndex],
+      query === ''
+        ? entries.filter(entry => entry.category === category)
+        : searchExercises(searchIndex, query),
+    [category, entries, query, searchIndex],
   );
 }
