@@ -42,7 +42,7 @@ export const CARDIO_TEXT: CategoryText<'cardio'> = {
     burpees: {
       steps: [
         'Squat down and put your hands on the floor.',
-        'Kick your feet back into a high plank.',
+        'Kick your feet back into a straight-arm plank.',
         'Hop them forward again, just behind your hands.',
         'Jump up with your arms overhead. That is one rep.',
       ],
@@ -64,7 +64,7 @@ export const CARDIO_TEXT: CategoryText<'cardio'> = {
     },
     'mountain-climbers': {
       steps: [
-        'Set up in a high plank, shoulders above your wrists.',
+        'Set up in a straight-arm plank, shoulders above your wrists.',
         'Drive one knee toward your chest.',
         'Swap legs quickly, as if running along the floor.',
       ],
@@ -224,7 +224,7 @@ export const CARDIO_TEXT: CategoryText<'cardio'> = {
     },
     'plank-jacks': {
       steps: [
-        'Take a high plank with your feet together.',
+        'Take a straight-arm plank with your feet together.',
         'Hop both feet out wide, keeping your hands planted.',
         'Hop them together again and count one.',
       ],
@@ -236,7 +236,7 @@ export const CARDIO_TEXT: CategoryText<'cardio'> = {
     inchworms: {
       steps: [
         'From standing, bend forward and place your palms on the floor.',
-        'Walk your hands out until you reach a high plank.',
+        'Walk your hands out until you reach a straight-arm plank.',
         'Walk them back to your feet and stand to finish the rep.',
       ],
       keyPoints: [

@@ -177,7 +177,7 @@ export const CORE_TEXT: CategoryText<'core'> = {
     },
     'shoulder-taps': {
       steps: [
-        'Hold a high plank with your feet wider than your hips.',
+        'Hold a straight-arm plank with your feet wider than your hips.',
         'Lift one hand and touch the opposite shoulder.',
         'Put it down softly and tap with the other hand.',
       ],
@@ -194,7 +194,7 @@ export const CORE_TEXT: CategoryText<'core'> = {
       ],
       keyPoints: [
         'If your back lifts, bend your knees and bring your arms forward.',
-        'Try 15 seconds at a time, pausing the timer. The holds add up.',
+        'Hold 15 seconds, lie back down, then pause the timer. The holds add up.',
       ],
     },
     'heel-touches': {
@@ -304,12 +304,12 @@ export const CORE_TEXT: CategoryText<'core'> = {
       ],
       keyPoints: [
         'Don’t let your head fall back; bend your knees if needed.',
-        'When your hips drop, pause the timer and rest. Short holds add up.',
+        'When your hips drop, sit down and pause the timer. Short holds add up.',
       ],
     },
     'pallof-press': {
       steps: [
-        'Stand side-on to a band anchored at chest height.',
+        'Tie an undamaged band securely at chest height and stand side-on to it.',
         'Hold it at your breastbone with both hands, under tension.',
         'Press it straight ahead, hold two seconds, and bring it back.',
       ],

@@ -69,7 +69,7 @@ export const LOWER_BODY_TEXT: CategoryText<'lowerBody'> = {
     },
     'calf-raises': {
       steps: [
-        'Stand with your feet parallel, touching a wall if you need balance.',
+        'Stand with your feet parallel, one hand on a wall if you feel unsteady.',
         'Rise as high as you can onto the balls of your feet.',
         'Pause, then take two seconds to lower your heels.',
       ],
@@ -91,7 +91,7 @@ export const LOWER_BODY_TEXT: CategoryText<'lowerBody'> = {
     },
     'bulgarian-split-squats': {
       steps: [
-        'Stand a stride from a bench and rest your back foot on it.',
+        'Stand a stride from a bench, facing away, and rest one foot on it behind you.',
         'Lower your back knee until your front thigh is nearly horizontal.',
         'Stand up by pushing through your front foot.',
       ],
@@ -361,7 +361,7 @@ export const LOWER_BODY_TEXT: CategoryText<'lowerBody'> = {
       ],
       keyPoints: [
         'Begin with a short range, and expect sore hamstrings afterward.',
-        'Leave at least two rest days between sessions.',
+        'In your goal, choose only one or two training days, with at least two rest days between.',
       ],
     },
   }),

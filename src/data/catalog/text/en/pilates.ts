@@ -252,7 +252,7 @@ export const PILATES_TEXT: CategoryText<'pilates'> = {
     },
     'leg-pull-front': {
       steps: [
-        'From a high plank, lift one straight leg to hip height.',
+        'From a straight-arm plank, lift one straight leg to hip height.',
         'Rock back through your supporting ankle, then forward again.',
         'Put the foot down and lift the other leg.',
       ],

@@ -45,7 +45,7 @@ export const RUNNING_TEXT: CategoryText<'running'> = {
       ],
       keyPoints: [
         'If you can’t hold a conversation, slow down.',
-        'When starting out, leave a rest day between jogs.',
+        'When starting out, choose three training days in your goal, with rest days between.',
       ],
     },
     hiking: {
@@ -79,7 +79,7 @@ export const RUNNING_TEXT: CategoryText<'running'> = {
       ],
       keyPoints: [
         'Keep the timer running: one effort plus its recovery is one set.',
-        'Once or twice a week is enough, with easy days between.',
+        'In your goal, choose only one or two training days, with easy days between.',
       ],
     },
     'trail-running': {
@@ -101,8 +101,9 @@ export const RUNNING_TEXT: CategoryText<'running'> = {
         'Walk for two minutes before the next one.',
       ],
       keyPoints: [
-        'Each sprint is one rep. Two sessions a week is plenty.',
+        'Each sprint is one rep.',
         'Stop for the day at any twinge in your hamstrings.',
+        'In your goal, choose only one or two training days, never back to back.',
       ],
     },
     'hill-repeats': {
@@ -113,7 +114,8 @@ export const RUNNING_TEXT: CategoryText<'running'> = {
       ],
       keyPoints: [
         'Lean into the hill from your ankles, not your waist.',
-        'Count each climb as one, and take an easy day afterward.',
+        'Count each climb as one rep.',
+        'In your goal, choose only one or two training days, with an easy day after each.',
       ],
     },
     'tempo-run': {
@@ -124,7 +126,8 @@ export const RUNNING_TEXT: CategoryText<'running'> = {
       ],
       keyPoints: [
         'Start cautiously so your last minute is as fast as your first.',
-        'Do this once a week, when 30 easy minutes feel comfortable.',
+        'Build up to a comfortable 30-minute run first.',
+        'Once a week is enough, so choose only one training day in your goal.',
       ],
     },
   }),

@@ -56,7 +56,7 @@ export const UPPER_BODY_TEXT: CategoryText<'upperBody'> = {
     },
     'diamond-push-ups': {
       steps: [
-        'In a high plank, join thumbs and index fingers under your chest.',
+        'In a straight-arm plank, join thumbs and index fingers under your chest.',
         'Lower your breastbone toward your hands, elbows brushing your ribs.',
         'Straighten your arms fully and squeeze your triceps.',
       ],
@@ -85,7 +85,7 @@ export const UPPER_BODY_TEXT: CategoryText<'upperBody'> = {
       ],
       keyPoints: [
         'Keep your toes on a box if your shoulders feel strained.',
-        'Start with 15 seconds and pause the timer to rest. Your hangs add up.',
+        'Start with 15 seconds, step down, then pause the timer. Your hangs add up.',
       ],
     },
     'bench-dips': {
@@ -102,7 +102,7 @@ export const UPPER_BODY_TEXT: CategoryText<'upperBody'> = {
     },
     'pike-push-ups': {
       steps: [
-        'From a high plank, walk your feet in and lift your hips.',
+        'From a straight-arm plank, walk your feet in and lift your hips.',
         'Lower the top of your head just ahead of your fingertips.',
         'Press up and back until your arms frame your ears.',
       ],
@@ -180,7 +180,7 @@ export const UPPER_BODY_TEXT: CategoryText<'upperBody'> = {
     },
     'wide-push-ups': {
       steps: [
-        'In a high plank, move each hand out by one hand’s width.',
+        'In a straight-arm plank, move each hand out by one hand’s width.',
         'Turn your fingers slightly outward and lower until your chest stretches.',
         'Press up as if squeezing your hands toward each other.',
       ],
@@ -292,7 +292,7 @@ export const UPPER_BODY_TEXT: CategoryText<'upperBody'> = {
     },
     'band-external-rotations': {
       steps: [
-        'Stand side-on to a light band anchored at elbow height.',
+        'Tie a light, undamaged band securely at elbow height and stand side-on to it.',
         'Hold it in your far hand, elbow bent against your side.',
         'Rotate your forearm away from your belly, then return slowly.',
       ],
@@ -315,7 +315,7 @@ export const UPPER_BODY_TEXT: CategoryText<'upperBody'> = {
     },
     'clap-push-ups': {
       steps: [
-        'From a firm high plank, lower your chest quickly.',
+        'From a firm straight-arm plank, lower your chest quickly.',
         'Push hard enough for your hands to leave the floor, and clap.',
         'Land with soft elbows and reset your plank.',
       ],
@@ -326,14 +326,14 @@ export const UPPER_BODY_TEXT: CategoryText<'upperBody'> = {
     },
     'wall-handstand': {
       steps: [
-        'Start in a high plank with your heels touching a wall.',
+        'Start in a straight-arm plank with your heels touching a wall.',
         'Walk your feet up it as your hands move closer.',
         'Push tall through straight arms and hold, breathing steadily.',
         'Walk back down while you still have strength to spare.',
       ],
       keyPoints: [
         'Skip it if you have high blood pressure, glaucoma or wrist pain.',
-        'Hold 10 to 20 seconds and pause the timer. The attempts add up.',
+        'Hold 10 to 20 seconds, come down, then pause the timer. The holds add up.',
       ],
     },
     'muscle-ups': {

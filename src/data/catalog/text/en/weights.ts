@@ -43,7 +43,7 @@ export const WEIGHTS_TEXT: CategoryText<'weights'> = {
       ],
       keyPoints: [
         'Always use a spotter or safety bars.',
-        'Wrap your thumbs around the bar, and never bounce it.',
+        'Wrap your thumbs around the bar, and never bounce it off your chest.',
       ],
     },
     'barbell-squats': {
@@ -54,7 +54,7 @@ export const WEIGHTS_TEXT: CategoryText<'weights'> = {
         'Drive up, raising your chest and hips together.',
       ],
       keyPoints: [
-        'Set the rack’s safety bars just below your lowest position.',
+        'Set the safety bars just below where the barbell is at the bottom of your squat.',
         'Keep the bar over the middle of your feet.',
       ],
     },
@@ -177,7 +177,7 @@ export const WEIGHTS_TEXT: CategoryText<'weights'> = {
         'Hinge forward and grip a kettlebell placed just ahead of your feet.',
         'Swing it back high between your thighs.',
         'Snap your hips forward so it floats to chest height.',
-        'Let it fall, hinging again as your arms meet your body.',
+        'Keep your grip as it swings down, and hinge when your arms meet your body.',
       ],
       keyPoints: [
         'The power comes from your hips; keep your arms loose and back flat.',
@@ -369,7 +369,7 @@ export const WEIGHTS_TEXT: CategoryText<'weights'> = {
       ],
       keyPoints: [
         'Stop when your arms are beside your ears, or sooner if tight.',
-        'Keep your ribs down and your grip secure over your face.',
+        'Keep your ribs down, and grip the dumbbell firmly as it passes over your face.',
       ],
     },
   }),

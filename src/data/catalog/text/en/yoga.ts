@@ -51,7 +51,8 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
       ],
       keyPoints: [
         'Bend your knees; a long back matters more than straight legs.',
-        'Pause the timer to rest in child’s pose. Your holds add up.',
+        'To rest, kneel down, pause the timer and take child’s pose. Your holds add up.',
+        'Skip this pose if you have glaucoma or uncontrolled high blood pressure.',
       ],
     },
     'childs-pose': {
@@ -84,7 +85,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
       ],
       keyPoints: [
         'Let your back lift you, and come lower if it pinches.',
-        'Pause the timer and rest every few breaths. Time in the pose adds up.',
+        'After a few breaths, lower down and pause the timer. Time in the pose adds up.',
       ],
     },
     'warrior-1': {
@@ -112,7 +113,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
     'tree-pose': {
       steps: [
         'Shift onto one foot and turn the other knee outward.',
-        'Place that sole on your calf or inner thigh.',
+        'Place the free foot on the calf or inner thigh of your standing leg.',
         'Join your palms at your chest or overhead, eyes on one point.',
       ],
       keyPoints: [
@@ -161,9 +162,9 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
         'Level your hips, then stay upright or fold forward.',
       ],
       keyPoints: [
-        'Put a cushion under your front hip if it doesn’t reach the mat.',
+        'If the buttock on your bent-leg side is off the mat, put a cushion under it.',
         'Come out at once if your knee hurts.',
-        'Time one hip per set.',
+        'Time one side per set.',
       ],
     },
     'chair-pose': {
@@ -219,7 +220,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
       ],
       keyPoints: [
         'Hold your thighs again if your back begins to round.',
-        'Take five breaths, then pause the timer and rest. The rounds add up.',
+        'Take five breaths, set your feet down, then pause the timer. The rounds add up.',
       ],
     },
     'upward-dog': {
@@ -230,7 +231,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
       ],
       keyPoints: [
         'Stack shoulders over wrists, and choose cobra if your back hurts.',
-        'Hold a few breaths at a time, pausing the timer. They add up.',
+        'Hold a few breaths, lower down, then pause the timer. The holds add up.',
       ],
     },
     'warrior-3': {
@@ -286,7 +287,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
       ],
       keyPoints: [
         'Keep your neck long. Skip this pose if your back or neck hurts.',
-        'Stay about 20 seconds, then pause the timer. The holds add up.',
+        'Stay about 20 seconds, come up, then pause the timer. The holds add up.',
       ],
     },
     'bow-pose': {
@@ -310,6 +311,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
       keyPoints: [
         'Move away from the wall if your hamstrings pull.',
         'Come down if your feet tingle or go numb.',
+        'Skip this pose if you have glaucoma or uncontrolled high blood pressure.',
       ],
     },
     'easy-pose': {
@@ -325,7 +327,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
     },
     'corpse-pose': {
       steps: [
-        'Lie flat and let your feet fall apart.',
+        'Lie flat and let your feet roll outward.',
         'Rest your arms a little away from your body, palms up.',
         'Close your eyes and relax each part, from toes to forehead.',
         'Roll to one side before slowly sitting up.',

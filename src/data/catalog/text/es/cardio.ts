@@ -42,7 +42,7 @@ export const CARDIO_TEXT: CategoryText<'cardio'> = {
     burpees: {
       steps: [
         'Agáchate y apoya las manos en el suelo.',
-        'Lanza los pies hacia atrás hasta quedar en plancha alta.',
+        'Lanza los pies hacia atrás hasta quedar en plancha con los brazos estirados.',
         'Tráelos de un salto justo detrás de las manos.',
         'Salta con los brazos arriba. Eso es una repetición.',
       ],
@@ -64,7 +64,7 @@ export const CARDIO_TEXT: CategoryText<'cardio'> = {
     },
     'mountain-climbers': {
       steps: [
-        'Colócate en plancha alta, con los hombros sobre las muñecas.',
+        'Colócate en plancha, con los brazos estirados y los hombros sobre las muñecas.',
         'Lleva una rodilla hacia el pecho.',
         'Alterna las piernas con rapidez, como si corrieras en horizontal.',
       ],
@@ -224,7 +224,7 @@ export const CARDIO_TEXT: CategoryText<'cardio'> = {
     },
     'plank-jacks': {
       steps: [
-        'Colócate en plancha alta, con los pies juntos.',
+        'Colócate en plancha, con los brazos estirados y los pies juntos.',
         'Abre las piernas de un salto, sin mover las manos.',
         'Ciérralas con otro salto y cuenta una repetición.',
       ],
@@ -236,7 +236,7 @@ export const CARDIO_TEXT: CategoryText<'cardio'> = {
     inchworms: {
       steps: [
         'De pie, inclínate al frente y apoya las palmas en el suelo.',
-        'Camina con las manos hasta llegar a la plancha alta.',
+        'Camina con las manos hasta quedar en plancha con los brazos estirados.',
         'Regresa con las manos hacia los pies y levántate para completar la repetición.',
       ],
       keyPoints: [

@@ -177,7 +177,7 @@ export const CORE_TEXT: CategoryText<'core'> = {
     },
     'shoulder-taps': {
       steps: [
-        'Colócate en plancha alta, con los pies más separados que la cadera.',
+        'Colócate en plancha, con los brazos estirados y los pies más separados que la cadera.',
         'Levanta una mano y toca el hombro contrario.',
         'Apóyala con suavidad y repite con la otra.',
       ],
@@ -194,7 +194,7 @@ export const CORE_TEXT: CategoryText<'core'> = {
       ],
       keyPoints: [
         'Si se despega la zona lumbar, dobla las rodillas y lleva los brazos al frente.',
-        'Prueba con tandas de 15 segundos y toca Pausar entre ellas. El tiempo que aguantas se acumula.',
+        'Aguanta 15 segundos, baja los brazos y las piernas y toca Pausar. El tiempo que aguantas se acumula.',
       ],
     },
     'heel-touches': {
@@ -304,12 +304,12 @@ export const CORE_TEXT: CategoryText<'core'> = {
       ],
       keyPoints: [
         'No dejes caer la cabeza hacia atrás; dobla las rodillas si lo necesitas.',
-        'Cuando la cadera baje, toca Pausar y descansa. El tiempo que aguantas se acumula.',
+        'Cuando la cadera baje, siéntate y toca Pausar. El tiempo que aguantas se acumula.',
       ],
     },
     'pallof-press': {
       steps: [
-        'Fija una banda a la altura del pecho y colócate de lado.',
+        'Fija bien una banda en buen estado a la altura del pecho y colócate de lado.',
         'Sujétala tensa, con las dos manos junto al esternón.',
         'Estira los brazos al frente, aguanta dos segundos y vuelve.',
       ],

@@ -361,7 +361,7 @@ export const LOWER_BODY_TEXT: CategoryText<'lowerBody'> = {
       ],
       keyPoints: [
         'Empieza con poco recorrido; es normal tener dolor muscular en los isquiotibiales después.',
-        'Deja al menos dos días de descanso entre sesiones.',
+        'En tu objetivo, elige solo uno o dos días de entrenamiento, con al menos dos de descanso entre ellos.',
       ],
     },
   }),

@@ -252,7 +252,7 @@ export const PILATES_TEXT: CategoryText<'pilates'> = {
     },
     'leg-pull-front': {
       steps: [
-        'En plancha alta, eleva una pierna estirada hasta la altura de la cadera.',
+        'En plancha con los brazos estirados, eleva una pierna recta hasta la altura de la cadera.',
         'Balancéate hacia atrás sobre el tobillo de apoyo y vuelve al frente.',
         'Apoya el pie y eleva la otra pierna.',
       ],

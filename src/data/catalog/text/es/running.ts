@@ -45,7 +45,7 @@ export const RUNNING_TEXT: CategoryText<'running'> = {
       ],
       keyPoints: [
         'Si no puedes mantener una conversación, baja el ritmo.',
-        'Al principio, deja un día de descanso entre salidas.',
+        'Al principio, elige tres días de entrenamiento en tu objetivo, con días de descanso entre ellos.',
       ],
     },
     hiking: {
@@ -79,7 +79,7 @@ export const RUNNING_TEXT: CategoryText<'running'> = {
       ],
       keyPoints: [
         'Deja el cronómetro en marcha: un esfuerzo y su recuperación son una serie.',
-        'Basta con una o dos veces por semana, con días suaves entre ellas.',
+        'En tu objetivo, elige solo uno o dos días de entrenamiento, con días suaves entre ellos.',
       ],
     },
     'trail-running': {
@@ -101,8 +101,9 @@ export const RUNNING_TEXT: CategoryText<'running'> = {
         'Camina dos minutos antes del siguiente.',
       ],
       keyPoints: [
-        'Cada sprint es una repetición. Dos sesiones por semana son más que suficientes.',
+        'Cada sprint es una repetición.',
         'Al menor pinchazo detrás del muslo, da por terminada la sesión.',
+        'En tu objetivo, elige solo uno o dos días de entrenamiento, nunca seguidos.',
       ],
     },
     'hill-repeats': {
@@ -113,7 +114,8 @@ export const RUNNING_TEXT: CategoryText<'running'> = {
       ],
       keyPoints: [
         'Inclínate hacia la pendiente desde los tobillos, no desde la cintura.',
-        'Cada subida es una repetición. Tómate con calma el día siguiente.',
+        'Cada subida es una repetición.',
+        'En tu objetivo, elige solo uno o dos días de entrenamiento, con un día suave después de cada uno.',
       ],
     },
     'tempo-run': {
@@ -124,7 +126,8 @@ export const RUNNING_TEXT: CategoryText<'running'> = {
       ],
       keyPoints: [
         'Empieza con prudencia para correr el último minuto tan rápido como el primero.',
-        'Hazla una vez por semana, cuando ya trotes 30 minutos con comodidad.',
+        'Hazla solo cuando ya trotes 30 minutos con comodidad.',
+        'Basta con una vez por semana: en tu objetivo, elige un solo día de entrenamiento.',
       ],
     },
   }),

@@ -56,7 +56,7 @@ export const UPPER_BODY_TEXT: CategoryText<'upperBody'> = {
     },
     'diamond-push-ups': {
       steps: [
-        'En plancha alta, junta los pulgares y los índices bajo el pecho.',
+        'En plancha con los brazos estirados, junta los pulgares y los índices bajo el pecho.',
         'Baja el esternón hacia las manos, con los codos rozando las costillas.',
         'Estira los brazos por completo y aprieta los tríceps.',
       ],
@@ -85,7 +85,7 @@ export const UPPER_BODY_TEXT: CategoryText<'upperBody'> = {
       ],
       keyPoints: [
         'Deja las puntas de los pies en un cajón si notas los hombros forzados.',
-        'Empieza con 15 segundos y toca Pausar para descansar. El tiempo que aguantas se acumula.',
+        'Empieza con 15 segundos, baja y toca Pausar. El tiempo que aguantas se acumula.',
       ],
     },
     'bench-dips': {
@@ -102,7 +102,7 @@ export const UPPER_BODY_TEXT: CategoryText<'upperBody'> = {
     },
     'pike-push-ups': {
       steps: [
-        'Desde la plancha alta, acerca los pies a las manos y eleva la cadera.',
+        'Desde una plancha con los brazos estirados, acerca los pies a las manos y eleva la cadera.',
         'Baja la coronilla justo por delante de los dedos de las manos.',
         'Empuja hacia arriba y atrás hasta dejar la cabeza entre los brazos.',
       ],
@@ -180,7 +180,7 @@ export const UPPER_BODY_TEXT: CategoryText<'upperBody'> = {
     },
     'wide-push-ups': {
       steps: [
-        'En plancha alta, desplaza cada mano hacia fuera el ancho de una palma.',
+        'En plancha con los brazos estirados, desplaza cada mano hacia fuera el ancho de una palma.',
         'Gira un poco los dedos hacia fuera y baja hasta notar que el pecho se estira.',
         'Sube como si quisieras juntar las manos.',
       ],
@@ -292,7 +292,7 @@ export const UPPER_BODY_TEXT: CategoryText<'upperBody'> = {
     },
     'band-external-rotations': {
       steps: [
-        'Fija una banda ligera a la altura del codo y colócate de lado.',
+        'Fija bien una banda ligera en buen estado a la altura del codo y colócate de lado.',
         'Sujétala con la mano más alejada, con el codo doblado junto al costado.',
         'Gira el antebrazo hacia fuera y vuelve despacio.',
       ],
@@ -315,7 +315,7 @@ export const UPPER_BODY_TEXT: CategoryText<'upperBody'> = {
     },
     'clap-push-ups': {
       steps: [
-        'Desde una plancha alta bien firme, baja rápido el pecho.',
+        'Desde una plancha firme con los brazos estirados, baja rápido el pecho.',
         'Empuja con fuerza para despegar las manos del suelo y da una palmada.',
         'Amortigua la caída doblando los codos y recupera la plancha.',
       ],
@@ -326,7 +326,7 @@ export const UPPER_BODY_TEXT: CategoryText<'upperBody'> = {
     },
     'wall-handstand': {
       steps: [
-        'Empieza en plancha alta, con los talones tocando una pared.',
+        'Empieza en plancha, con los brazos estirados y los talones tocando una pared.',
         'Sube los pies por la pared mientras acercas a ella las manos.',
         'Empuja el suelo con los brazos estirados y aguanta, respirando con calma.',
         'Baja paso a paso mientras aún te queden fuerzas.',

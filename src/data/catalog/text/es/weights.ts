@@ -43,7 +43,7 @@ export const WEIGHTS_TEXT: CategoryText<'weights'> = {
       ],
       keyPoints: [
         'Usa siempre barras de seguridad o pide a alguien que te asista.',
-        'Rodea la barra con los pulgares y nunca la hagas rebotar.',
+        'Rodea la barra con los pulgares y nunca la hagas rebotar en el pecho.',
       ],
     },
     'barbell-squats': {
@@ -54,7 +54,7 @@ export const WEIGHTS_TEXT: CategoryText<'weights'> = {
         'Empuja y sube el pecho y la cadera a la vez.',
       ],
       keyPoints: [
-        'Coloca las barras de seguridad justo por debajo de tu posición más baja.',
+        'Coloca los topes de seguridad justo por debajo de donde queda la barra en lo más bajo de la sentadilla.',
         'Mantén la barra en la vertical del centro de los pies.',
       ],
     },
@@ -177,7 +177,7 @@ export const WEIGHTS_TEXT: CategoryText<'weights'> = {
         'Inclínate desde la cadera y sujeta una pesa rusa colocada justo delante de los pies.',
         'Llévala hacia atrás, entre la parte alta de los muslos.',
         'Extiende la cadera con fuerza para impulsar la pesa hasta la altura del pecho.',
-        'Deja que baje sola y lleva la cadera atrás cuando los brazos toquen el cuerpo.',
+        'Deja que baje sin soltarla y lleva la cadera atrás cuando los brazos toquen el cuerpo.',
       ],
       keyPoints: [
         'La fuerza sale de la cadera; mantén los brazos relajados y la espalda recta.',
@@ -369,7 +369,7 @@ export const WEIGHTS_TEXT: CategoryText<'weights'> = {
       ],
       keyPoints: [
         'Detente cuando los brazos lleguen a las orejas, o antes si notas tirantez.',
-        'No saques las costillas y sujeta bien la mancuerna al pasar sobre la cara.',
+        'No saques las costillas y sujeta bien la mancuerna cuando pase por encima de la cara.',
       ],
     },
   }),

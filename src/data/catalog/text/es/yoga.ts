@@ -51,7 +51,8 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
       ],
       keyPoints: [
         'Dobla las rodillas: importa más alargar la espalda que estirar las piernas.',
-        'Toca Pausar para descansar en la postura del niño. El tiempo en la postura se acumula.',
+        'Apoya las rodillas, toca Pausar y descansa en la postura del niño. El tiempo en la postura se acumula.',
+        'Evita esta postura si tienes glaucoma o hipertensión no controlada.',
       ],
     },
     'childs-pose': {
@@ -84,7 +85,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
       ],
       keyPoints: [
         'Sube con la fuerza de la espalda y baja un poco si notas un pinchazo.',
-        'Tras unas respiraciones, toca Pausar y descansa. El tiempo en la postura se acumula.',
+        'Tras unas respiraciones, baja y toca Pausar. El tiempo en la postura se acumula.',
       ],
     },
     'warrior-1': {
@@ -112,7 +113,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
     'tree-pose': {
       steps: [
         'Pasa el peso a un pie y abre la otra rodilla hacia el lado.',
-        'Apoya la planta del pie libre en la pantorrilla o en el interior del muslo.',
+        'Coloca la planta del pie libre en la pantorrilla o el interior del muslo de la pierna de apoyo.',
         'Junta las palmas ante el pecho o sobre la cabeza y fija la mirada en un punto.',
       ],
       keyPoints: [
@@ -219,7 +220,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
       ],
       keyPoints: [
         'Vuelve a sujetar los muslos si la espalda empieza a redondearse.',
-        'Haz cinco respiraciones, toca Pausar y descansa. El tiempo en la postura se acumula.',
+        'Haz cinco respiraciones, apoya los pies y toca Pausar. El tiempo en la postura se acumula.',
       ],
     },
     'upward-dog': {
@@ -286,7 +287,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
       ],
       keyPoints: [
         'Mantén el cuello largo. Evita esta postura si te duele la espalda o el cuello.',
-        'Quédate unos 20 segundos y toca Pausar. El tiempo en la postura se acumula.',
+        'Quédate unos 20 segundos, incorpórate y toca Pausar. El tiempo en la postura se acumula.',
       ],
     },
     'bow-pose': {
@@ -310,6 +311,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
       keyPoints: [
         'Aléjate de la pared si notas tirantez detrás de los muslos.',
         'Baja las piernas si sientes hormigueo en los pies o se te duermen.',
+        'Evita esta postura si tienes glaucoma o hipertensión no controlada.',
       ],
     },
     'easy-pose': {

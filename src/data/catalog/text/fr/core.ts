@@ -194,7 +194,7 @@ export const CORE_TEXT: CategoryText<'core'> = {
       ],
       keyPoints: [
         'Si le bas du dos décolle, pliez les genoux et ramenez les bras devant vous.',
-        'Tenez 15 secondes à la fois, puis appuyez sur Pause. Le temps de maintien se cumule.',
+        'Tenez 15 secondes, reposez bras et jambes, puis appuyez sur Pause. Le temps de maintien se cumule.',
       ],
     },
     'heel-touches': {
@@ -304,12 +304,12 @@ export const CORE_TEXT: CategoryText<'core'> = {
       ],
       keyPoints: [
         'Ne laissez pas la tête tomber en arrière ; pliez les genoux si besoin.',
-        'Quand le bassin descend, appuyez sur Pause et récupérez. Le temps de maintien se cumule.',
+        'Quand le bassin descend, asseyez-vous et appuyez sur Pause. Le temps de maintien se cumule.',
       ],
     },
     'pallof-press': {
       steps: [
-        'Fixez un élastique à hauteur de poitrine et placez-vous de profil.',
+        'Fixez solidement un élastique en bon état à hauteur de poitrine et placez-vous de profil.',
         'Tenez-le bien tendu, à deux mains, contre le sternum.',
         'Tendez les bras droit devant, tenez deux secondes, puis revenez.',
       ],

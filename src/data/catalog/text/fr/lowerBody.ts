@@ -361,7 +361,7 @@ export const LOWER_BODY_TEXT: CategoryText<'lowerBody'> = {
       ],
       keyPoints: [
         'Commencez par une faible amplitude et attendez-vous à des courbatures aux ischio-jambiers.',
-        'Laissez au moins deux jours de repos entre les séances.',
+        'Dans votre objectif, ne choisissez qu’un ou deux jours d’entraînement, séparés par au moins deux jours de repos.',
       ],
     },
   }),

@@ -45,7 +45,7 @@ export const RUNNING_TEXT: CategoryText<'running'> = {
       ],
       keyPoints: [
         'Si vous ne pouvez plus tenir une conversation, ralentissez.',
-        'Au début, laissez un jour de repos entre deux sorties.',
+        'Au début, choisissez trois jours d’entraînement dans votre objectif, séparés par des jours de repos.',
       ],
     },
     hiking: {
@@ -79,7 +79,7 @@ export const RUNNING_TEXT: CategoryText<'running'> = {
       ],
       keyPoints: [
         'Laissez tourner le chrono : un effort et sa récupération font une série.',
-        'Une ou deux séances par semaine suffisent, séparées par des journées légères.',
+        'Dans votre objectif, ne choisissez qu’un ou deux jours d’entraînement, séparés par des journées légères.',
       ],
     },
     'trail-running': {
@@ -101,8 +101,9 @@ export const RUNNING_TEXT: CategoryText<'running'> = {
         'Marchez deux minutes avant le sprint suivant.',
       ],
       keyPoints: [
-        'Chaque sprint compte pour une répétition. Deux séances par semaine suffisent largement.',
+        'Chaque sprint compte pour une répétition.',
         'Au moindre tiraillement à l’arrière des cuisses, arrêtez pour la journée.',
+        'Dans votre objectif, ne choisissez qu’un ou deux jours d’entraînement, jamais consécutifs.',
       ],
     },
     'hill-repeats': {
@@ -113,7 +114,8 @@ export const RUNNING_TEXT: CategoryText<'running'> = {
       ],
       keyPoints: [
         'Penchez-vous vers la pente depuis les chevilles, sans plier le buste.',
-        'Chaque montée compte pour une répétition. Prévoyez une journée légère le lendemain.',
+        'Chaque montée compte pour une répétition.',
+        'Dans votre objectif, ne choisissez qu’un ou deux jours d’entraînement, chacun suivi d’une journée légère.',
       ],
     },
     'tempo-run': {
@@ -124,7 +126,8 @@ export const RUNNING_TEXT: CategoryText<'running'> = {
       ],
       keyPoints: [
         'Partez prudemment pour courir la dernière minute aussi vite que la première.',
-        'À faire une fois par semaine, quand vous tenez sans peine 30 minutes de footing.',
+        'Lancez-vous seulement quand vous tenez sans peine 30 minutes de footing.',
+        'Une séance par semaine suffit. Dans votre objectif, ne choisissez qu’un jour d’entraînement.',
       ],
     },
   }),

@@ -85,7 +85,7 @@ export const UPPER_BODY_TEXT: CategoryText<'upperBody'> = {
       ],
       keyPoints: [
         'Gardez la pointe des pieds sur une box si les épaules tirent.',
-        'Commencez par 15 secondes, puis appuyez sur Pause pour récupérer. Le temps de maintien se cumule.',
+        'Commencez par 15 secondes, descendez, puis appuyez sur Pause. Le temps de maintien se cumule.',
       ],
     },
     'bench-dips': {
@@ -292,7 +292,7 @@ export const UPPER_BODY_TEXT: CategoryText<'upperBody'> = {
     },
     'band-external-rotations': {
       steps: [
-        'Fixez un élastique léger à hauteur de coude et placez-vous de profil.',
+        'Fixez solidement un élastique léger en bon état à hauteur de coude et placez-vous de profil.',
         'Tenez-le de la main la plus éloignée, coude plié contre le corps.',
         'Faites pivoter l’avant-bras vers l’extérieur, puis revenez lentement.',
       ],
@@ -333,7 +333,7 @@ export const UPPER_BODY_TEXT: CategoryText<'upperBody'> = {
       ],
       keyPoints: [
         'À éviter en cas d’hypertension, de glaucome ou de douleur aux poignets.',
-        'Tenez 10 à 20 secondes, redescendez et appuyez sur Pause. Le temps de maintien se cumule.',
+        'Tenez 10 à 20 secondes, redescendez, puis appuyez sur Pause. Le temps de maintien se cumule.',
       ],
     },
     'muscle-ups': {

@@ -43,7 +43,7 @@ export const WEIGHTS_TEXT: CategoryText<'weights'> = {
       ],
       keyPoints: [
         'Faites-vous toujours assurer par un partenaire ou utilisez des barres de sécurité.',
-        'Refermez les pouces autour de la barre et ne la faites jamais rebondir.',
+        'Refermez les pouces autour de la barre et ne la faites jamais rebondir sur la poitrine.',
       ],
     },
     'barbell-squats': {
@@ -54,7 +54,7 @@ export const WEIGHTS_TEXT: CategoryText<'weights'> = {
         'Poussez en montant la poitrine et le bassin ensemble.',
       ],
       keyPoints: [
-        'Réglez les barres de sécurité du rack juste sous votre position la plus basse.',
+        'Réglez les sécurités du rack juste sous le niveau qu’atteint la barre en bas du squat.',
         'Gardez la barre à l’aplomb du milieu des pieds.',
       ],
     },
@@ -177,7 +177,7 @@ export const WEIGHTS_TEXT: CategoryText<'weights'> = {
         'Penchez-vous depuis les hanches et saisissez un kettlebell posé juste devant les pieds.',
         'Envoyez-le en arrière, bien haut entre les cuisses.',
         'Projetez le bassin en avant pour propulser la charge à hauteur de poitrine.',
-        'Laissez-le retomber et reculez les fesses quand les bras touchent le corps.',
+        'Laissez-la redescendre sans la lâcher et reculez les fesses quand les bras touchent le corps.',
       ],
       keyPoints: [
         'La puissance vient des hanches : gardez les bras souples et le dos plat.',

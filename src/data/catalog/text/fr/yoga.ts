@@ -51,7 +51,8 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
       ],
       keyPoints: [
         'Pliez les genoux : mieux vaut un dos long que des jambes tendues.',
-        'Appuyez sur Pause pour vous reposer en posture de l’enfant. Le temps de maintien se cumule.',
+        'Posez les genoux, appuyez sur Pause et récupérez en posture de l’enfant. Le temps de maintien se cumule.',
+        'À éviter en cas de glaucome ou d’hypertension non contrôlée.',
       ],
     },
     'childs-pose': {
@@ -84,7 +85,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
       ],
       keyPoints: [
         'Montez à la force du dos et redescendez un peu en cas de pincement.',
-        'Après quelques respirations, appuyez sur Pause et reposez-vous. Le temps de maintien se cumule.',
+        'Après quelques respirations, redescendez et appuyez sur Pause. Le temps de maintien se cumule.',
       ],
     },
     'warrior-1': {
@@ -112,7 +113,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
     'tree-pose': {
       steps: [
         'Portez le poids sur un pied et ouvrez l’autre genou sur le côté.',
-        'Posez la plante du pied libre sur le mollet ou l’intérieur de la cuisse.',
+        'Posez la plante du pied libre contre la jambe d’appui, sur le mollet ou l’intérieur de la cuisse.',
         'Joignez les paumes devant la poitrine ou au-dessus de la tête et fixez un point.',
       ],
       keyPoints: [
@@ -219,7 +220,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
       ],
       keyPoints: [
         'Reprenez vos cuisses en main si le dos commence à s’arrondir.',
-        'Tenez cinq respirations, puis appuyez sur Pause et reposez-vous. Le temps de maintien se cumule.',
+        'Tenez cinq respirations, reposez les pieds, puis appuyez sur Pause. Le temps de maintien se cumule.',
       ],
     },
     'upward-dog': {
@@ -230,7 +231,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
       ],
       keyPoints: [
         'Gardez les épaules au-dessus des poignets et préférez le cobra en cas de mal de dos.',
-        'Tenez quelques respirations à la fois, puis appuyez sur Pause. Le temps de maintien se cumule.',
+        'Tenez quelques respirations, redescendez, puis appuyez sur Pause. Le temps de maintien se cumule.',
       ],
     },
     'warrior-3': {
@@ -286,7 +287,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
       ],
       keyPoints: [
         'Gardez la nuque longue. Évitez cette posture si vous avez mal au dos ou au cou.',
-        'Restez environ 20 secondes, puis appuyez sur Pause. Le temps de maintien se cumule.',
+        'Restez environ 20 secondes, redressez-vous, puis appuyez sur Pause. Le temps de maintien se cumule.',
       ],
     },
     'bow-pose': {
@@ -310,6 +311,7 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
       keyPoints: [
         'Éloignez-vous du mur si l’arrière des cuisses tire.',
         'Quittez la posture si les pieds fourmillent ou s’engourdissent.',
+        'À éviter en cas de glaucome ou d’hypertension non contrôlée.',
       ],
     },
     'easy-pose': {

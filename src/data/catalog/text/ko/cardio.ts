@@ -42,7 +42,7 @@ export const CARDIO_TEXT: CategoryText<'cardio'> = {
     burpees: {
       steps: [
         '쪼그려 앉아 양손으로 바닥을 짚어요.',
-        '두 발을 뒤로 뻗어 하이 플랭크 자세를 만들어요.',
+        '두 발을 뒤로 뻗어 팔을 편 플랭크 자세를 만들어요.',
         '다시 뛰어서 두 발을 손 바로 뒤로 가져와요.',
         '팔을 머리 위로 뻗으며 뛰어오르면 1회예요.',
       ],
@@ -64,7 +64,7 @@ export const CARDIO_TEXT: CategoryText<'cardio'> = {
     },
     'mountain-climbers': {
       steps: [
-        '어깨가 손목 위에 오도록 하이 플랭크 자세를 잡아요.',
+        '어깨가 손목 위에 오도록 팔을 편 플랭크 자세를 잡아요.',
         '한쪽 무릎을 가슴 쪽으로 힘차게 당겨요.',
         '엎드려 달리듯 다리를 빠르게 바꿔요.',
       ],
@@ -224,7 +224,7 @@ export const CARDIO_TEXT: CategoryText<'cardio'> = {
     },
     'plank-jacks': {
       steps: [
-        '발을 모으고 하이 플랭크 자세를 잡아요.',
+        '발을 모으고 팔을 편 플랭크 자세를 잡아요.',
         '손은 바닥에 고정한 채 뛰어서 두 발을 넓게 벌려요.',
         '다시 뛰어서 두 발을 모으면 1회예요.',
       ],
@@ -236,7 +236,7 @@ export const CARDIO_TEXT: CategoryText<'cardio'> = {
     inchworms: {
       steps: [
         '선 자세에서 상체를 숙여 손바닥으로 바닥을 짚어요.',
-        '하이 플랭크 자세가 될 때까지 손으로 걸어 나가요.',
+        '팔을 편 플랭크 자세가 될 때까지 손으로 걸어 나가요.',
         '다시 손으로 발 앞까지 걸어와 일어서면 1회예요.',
       ],
       keyPoints: [
