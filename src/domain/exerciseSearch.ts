@@ -5,6 +5,8 @@ export interface SearchEntry {
   name: string;
   /** Absent for a custom exercise. */
   englishName?: string;
+  /** Other names to match, ranked after every match on `name` or `englishName`. */
+  aliases?: readonly string[];
 }
 
 interface IndexedName {
@@ -17,6 +19,7 @@ export type SearchIndex<Entry extends SearchEntry> = readonly {
   entry: Entry;
   localName: IndexedName;
   englishName: IndexedName;
+  aliases: readonly IndexedName[];
 }[];
 
 /** Lower ranks are listed first. */
@@ -31,6 +34,8 @@ const MATCH_RANK = {
 
 /** Lists an English match after local matches of the same rank. */
 const ENGLISH_RANK_PENALTY = 0.5;
+/** Lists the best alias match after the worst name match. */
+const ALIAS_RANK_PENALTY = MATCH_RANK.separateWords + 1;
 
 const TEXT_WITHOUT_JAMO = /[^ㄱ-ㅣ]+/g;
 /** Excludes the Japanese voicing marks, U+3099 and U+309A. */
@@ -133,7 +138,7 @@ function rankName(
     : MATCH_RANK.separateWords;
 }
 
-/** Normalizes every name. Call it when the language or `entries` change, not per keystroke. */
+/** Normalizes every name and alias. Call it when the language or `entries` change, not per keystroke. */
 export function createSearchIndex<Entry extends SearchEntry>(
   entries: readonly Entry[],
 ): SearchIndex<Entry> {
@@ -141,6 +146,7 @@ export function createSearchIndex<Entry extends SearchEntry>(
     entry,
     localName: indexName(entry.name),
     englishName: indexName(entry.englishName ?? ''),
+    aliases: (entry.aliases ?? []).map(indexName),
   }));
 }
 
@@ -157,11 +163,14 @@ export function searchExercises<Entry extends SearchEntry>(
     return searchIndex.map(({ entry }) => entry);
   }
   return searchIndex
-    .map(({ entry, localName, englishName }) => ({
+    .map(({ entry, localName, englishName, aliases }) => ({
       entry,
       rank: Math.min(
         rankName(localName, queryWords),
         rankName(englishName, queryWords) + ENGLISH_RANK_PENALTY,
+        ...aliases.map(
+          alias => rankName(alias, queryWords) + ALIAS_RANK_PENALTY,
+        ),
       ),
     }))
     .filter(({ rank }) => rank !== MATCH_RANK.none)

@@ -3,11 +3,26 @@ import type { SearchEntry } from '../../domain/exerciseSearch';
 import type { Language } from '../../domain/language';
 import type { NamedExercise } from '../resolveExercise';
 import { BUILT_IN_EXERCISES } from './builtInExercises';
-import { getBuiltInName, getMuscleName } from './exerciseText';
+import {
+  getBuiltInName,
+  getMuscleName,
+  getSearchAliases,
+} from './exerciseText';
 
 export interface CatalogEntry extends NamedExercise, SearchEntry {
   /** Empty for a custom exercise. */
   muscleNames: readonly string[];
+}
+
+/** English aliases apply in every language, as the English name does. */
+function listAliases(
+  exerciseId: string,
+  language: Language,
+): readonly string[] {
+  const englishAliases = getSearchAliases(exerciseId, 'en');
+  return language === 'en'
+    ? englishAliases
+    : [...getSearchAliases(exerciseId, language), ...englishAliases];
 }
 
 /** Returns the custom exercises, newest first, followed by the built-in ones. */
@@ -25,6 +40,7 @@ export function listCatalogEntries(
       mode,
       name: getBuiltInName(id, language),
       englishName: getBuiltInName(id, 'en'),
+      aliases: listAliases(id, language),
       isCustom: false,
       muscleNames: muscles.map(muscle => getMuscleName(muscle, language)),
     }),

@@ -41,6 +41,15 @@ export function getBuiltInName(exerciseId: string, language: Language): string {
 }
 
 /** @throws RangeError if `exerciseId` is not the id of a built-in exercise. */
+export function getSearchAliases(
+  exerciseId: string,
+  language: Language,
+): readonly string[] {
+  const { id, category } = getBuiltInExercise(exerciseId);
+  return getCategoryText(category, language).searchAliases?.[id] ?? [];
+}
+
+/** @throws RangeError if `exerciseId` is not the id of a built-in exercise. */
 export function getHowTo(exerciseId: string, language: Language): HowTo {
   const { id, category } = getBuiltInExercise(exerciseId);
   return getCategoryText(category, language).createHowTos()[id];

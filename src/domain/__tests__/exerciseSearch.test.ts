@@ -140,3 +140,53 @@ describe('ranking', () => {
     ]);
   });
 });
+
+describe('aliases', () => {
+  function searchEntries(entries, query) {
+    return searchExercises(createSearchIndex(entries), query).map(
+      ({ name }) => name,
+    );
+  }
+
+  it.each([
+    ['PRESSUPS', 'Press-ups'],
+    ['ㅍㄱㅎ', '팔굽혀펴기'],
+    ['ウデタテ', 'うでたてふせ'],
+  ])('matches "%s" to the normalized alias %s', (query, alias) => {
+    expect(
+      searchEntries([{ name: 'Pompes', aliases: [alias] }], query),
+    ).toEqual(['Pompes']);
+  });
+
+  it('lists a whole alias after separate words of an English name', () => {
+    const entries = [
+      { name: 'Élévations latérales', aliases: ['Side raises'] },
+      { name: 'Abductions de hanche', englishName: 'Side-lying leg raises' },
+    ];
+
+    expect(searchEntries(entries, 'side raises')).toEqual([
+      'Abductions de hanche',
+      'Élévations latérales',
+    ]);
+  });
+
+  it('ranks each entry once, by its best alias', () => {
+    const entries = [
+      { name: 'Knee push-ups', aliases: ['Knee press-ups'] },
+      { name: 'Push-ups', aliases: ['Full press-ups', 'Press-ups'] },
+    ];
+
+    expect(searchEntries(entries, 'press-ups')).toEqual([
+      'Push-ups',
+      'Knee push-ups',
+    ]);
+  });
+
+  it('does not match query words across two aliases', () => {
+    const entries = [
+      { name: 'Bench dips', aliases: ['Triceps dips', 'Chair dips'] },
+    ];
+
+    expect(searchEntries(entries, 'triceps chair')).toEqual([]);
+  });
+});

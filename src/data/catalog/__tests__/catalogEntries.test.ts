@@ -57,3 +57,40 @@ it.each([
 
   expect(searchExercises(searchIndex, query)[0]?.name).toBe(expectedName);
 });
+
+it.each([
+  ['en', 'press-ups', 'push-ups'],
+  ['en', 'star jumps', 'jumping-jacks'],
+  ['en', 'RDL', 'romanian-deadlifts'],
+  ['en', 'balasana', 'childs-pose'],
+  ['en', 'warrior 2', 'warrior-2'],
+  ['ko', '팔굽혀펴기', 'push-ups'],
+  ['ko', '푸쉬업', 'push-ups'],
+  ['ko', '턱걸이', 'pull-ups'],
+  ['ko', '싯업', 'sit-ups'],
+  ['ko', '점핑잭', 'jumping-jacks'],
+  ['ko', 'RDL', 'romanian-deadlifts'],
+  ['ja', 'うでたてふせ', 'push-ups'],
+  ['ja', 'けんすい', 'pull-ups'],
+  ['ja', 'プルアップ', 'pull-ups'],
+  ['ja', 'なわとび', 'jump-rope'],
+  ['fr', 'abdos', 'crunches'],
+  ['fr', 'gainage dorsal', 'reverse-plank'],
+  ['fr', 'developpe militaire', 'shoulder-press'],
+  ['fr', 'adho mukha', 'downward-dog'],
+  ['es', 'lagartijas', 'push-ups'],
+  ['es', 'desplantes', 'lunges'],
+  ['es', 'caminadora', 'treadmill-running'],
+])('in %s, the alias "%s" finds %s first', (language, query, expectedId) => {
+  const searchIndex = createSearchIndex(listCatalogEntries([], language));
+
+  expect(searchExercises(searchIndex, query)[0]?.id).toBe(expectedId);
+});
+
+it('finds an exercise by an alias that other names contain', () => {
+  const searchIndex = createSearchIndex(listCatalogEntries([], 'ja'));
+
+  expect(
+    searchExercises(searchIndex, 'プッシュアップ').map(({ id }) => id),
+  ).toContain('push-ups');
+});

@@ -6,7 +6,7 @@ import {
 } from '../../../domain/exerciseSearch';
 import { LANGUAGES } from '../../../domain/language';
 import { BUILT_IN_EXERCISES } from '../builtInExercises';
-import { getBuiltInName, getHowTo } from '../exerciseText';
+import { getBuiltInName, getHowTo, getSearchAliases } from '../exerciseText';
 import { CATALOG_TEXT as en } from '../text/en';
 import { CATALOG_TEXT as es } from '../text/es';
 import { CATALOG_TEXT as fr } from '../text/fr';
@@ -37,6 +37,7 @@ describe.each(LANGUAGES)('catalog text in %s', language => {
     exerciseId: id,
     name: getBuiltInName(id, language),
     englishName: getBuiltInName(id, 'en'),
+    aliases: getSearchAliases(id, language),
     ...getHowTo(id, language),
   }));
 
@@ -78,6 +79,14 @@ describe.each(LANGUAGES)('catalog text in %s', language => {
     expect(invalidNames).toEqual([]);
   });
 
+  it('repeats no name or alias within an exercise', () => {
+    expect(
+      entries.flatMap(({ name, aliases }) =>
+        findDuplicates([name, ...aliases]),
+      ),
+    ).toEqual([]);
+  });
+
   it('leaves "Wall sit" available as a custom name', () => {
     expect(validateCustomName('Wall sit', entries).status).toBe('valid');
   });
@@ -101,8 +110,9 @@ describe.each(LANGUAGES)('catalog text in %s', language => {
 
   it('has no empty or untrimmed string', () => {
     const strings = [
-      ...entries.flatMap(({ name, steps, keyPoints }) => [
+      ...entries.flatMap(({ name, aliases, steps, keyPoints }) => [
         name,
+        ...aliases,
         ...steps,
         ...keyPoints,
       ]),
@@ -131,3 +141,19 @@ it.each(LANGUAGES.filter(language => language !== 'en'))(
     expect(countHowToLines(language)).toEqual(countHowToLines('en'));
   },
 );
+
+it('has a kana reading for every Japanese name with kanji', () => {
+  const idsWithoutReading = BUILT_IN_EXERCISES.map(({ id }) => id).filter(
+    id => {
+      const name = getBuiltInName(id, 'ja');
+      const readingPattern = new RegExp(
+        `^${name.replace(/[\u4e00-\u9fff]+/g, '[ぁ-ゖ]+')}$`,
+      );
+      return ![name, ...getSearchAliases(id, 'ja')].some(text =>
+        readingPattern.test(text),
+      );
+    },
+  );
+
+  expect(idsWithoutReading).toEqual([]);
+});

@@ -3,6 +3,7 @@ import {
   getEquipmentName,
   getHowTo,
   getMuscleName,
+  getSearchAliases,
 } from '../exerciseText';
 
 it('returns the name of a built-in exercise', () => {
@@ -23,6 +24,17 @@ it('returns the how-to of a built-in exercise', () => {
   });
 });
 
+it.each([
+  ['push-ups', 'ko', ['팔굽혀펴기', '푸쉬업']],
+  ['muscle-ups', 'en', []],
+  ['teaser', 'fr', []],
+])(
+  'returns the search aliases of %s in %s',
+  (exerciseId, language, expectedAliases) => {
+    expect(getSearchAliases(exerciseId, language)).toEqual(expectedAliases);
+  },
+);
+
 it('returns the name of a muscle', () => {
   expect(getMuscleName('lowerBack', 'en')).toBe('Lower back');
 });
@@ -34,6 +46,7 @@ it('returns the name of an equipment value', () => {
 it.each([
   ['getBuiltInName', getBuiltInName],
   ['getHowTo', getHowTo],
+  ['getSearchAliases', getSearchAliases],
 ])('%s rejects an unknown exerciseId', (_, getText) => {
   expect(() => getText('wall-sit', 'en')).toThrow(
     'exerciseId must be the id of a built-in exercise, received "wall-sit"',

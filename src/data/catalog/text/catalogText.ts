@@ -11,6 +11,10 @@ export interface HowTo {
 
 export interface CategoryText<Category extends ExerciseCategory> {
   names: Record<BuiltInExerciseId<Category>, string>;
+  /** Synonyms, alternative spellings and kana readings. Never displayed. */
+  searchAliases?: Partial<
+    Record<BuiltInExerciseId<Category>, readonly string[]>
+  >;
   /** A function, so that how-to text is not allocated until one is opened. */
   createHowTos: () => Record<BuiltInExerciseId<Category>, HowTo>;
 }

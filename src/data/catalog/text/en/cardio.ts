@@ -27,6 +27,18 @@ export const CARDIO_TEXT: CategoryText<'cardio'> = {
     'broad-jumps': 'Broad jumps',
     'battle-ropes': 'Battle ropes',
   },
+  searchAliases: {
+    'jumping-jacks': ['Star jumps'],
+    'jump-rope': ['Skipping rope'],
+    cycling: ['Biking', 'Bike ride'],
+    'stationary-bike': ['Exercise bike', 'Indoor cycling', 'Spinning'],
+    'stair-climbing': ['Stairs'],
+    'rowing-machine': ['Rower', 'Ergometer'],
+    elliptical: ['Cross trainer'],
+    dancing: ['Dance'],
+    inchworms: ['Walkouts'],
+    'broad-jumps': ['Standing long jumps'],
+  },
   createHowTos: () => ({
     'jumping-jacks': {
       steps: [

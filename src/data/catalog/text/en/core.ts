@@ -31,6 +31,14 @@ export const CORE_TEXT: CategoryText<'core'> = {
     'toes-to-bar': 'Toes-to-bar',
     'l-sit': 'L-sit',
   },
+  searchAliases: {
+    crunches: ['Abs'],
+    'sit-ups': ['Abs'],
+    'v-ups': ['Jackknives'],
+    'hollow-hold': ['Hollow body'],
+    'ab-wheel-rollouts': ['Ab roller'],
+    'back-extensions': ['Hyperextensions'],
+  },
   createHowTos: () => ({
     plank: {
       steps: [

@@ -33,6 +33,16 @@ export const LOWER_BODY_TEXT: CategoryText<'lowerBody'> = {
     'sliding-leg-curls': 'Sliding leg curls',
     'nordic-curls': 'Nordic curls',
   },
+  searchAliases: {
+    'glute-bridges': ['Hip raises'],
+    'calf-raises': ['Heel raises'],
+    'jump-squats': ['Squat jumps'],
+    'side-lunges': ['Lateral lunges'],
+    'donkey-kicks': ['Glute kickbacks'],
+    'single-leg-deadlifts': ['Single-leg RDL'],
+    'sit-to-stands': ['Chair squats'],
+    'pistol-squats': ['Single-leg squats'],
+  },
   createHowTos: () => ({
     squats: {
       steps: [

@@ -25,6 +25,9 @@ export const PILATES_TEXT: CategoryText<'pilates'> = {
     'leg-pull-front': 'Leg pull front',
     'roll-over': 'Roll-over',
   },
+  searchAliases: {
+    hundred: ['100'],
+  },
   createHowTos: () => ({
     hundred: {
       steps: [

@@ -13,6 +13,12 @@ export const RUNNING_TEXT: CategoryText<'running'> = {
     'hill-repeats': 'Hill repeats',
     'tempo-run': 'Tempo run',
   },
+  searchAliases: {
+    hiking: ['Hike', 'Trekking'],
+    'interval-running': ['Intervals'],
+    'hill-repeats': ['Hill sprints'],
+    'tempo-run': ['Threshold run'],
+  },
   createHowTos: () => ({
     running: {
       steps: [

@@ -31,6 +31,23 @@ export const UPPER_BODY_TEXT: CategoryText<'upperBody'> = {
     'wall-handstand': 'Wall handstand',
     'muscle-ups': 'Muscle-ups',
   },
+  searchAliases: {
+    'push-ups': ['Press-ups'],
+    'knee-push-ups': ['Knee press-ups', 'Kneeling push-ups'],
+    'diamond-push-ups': ['Diamond press-ups', 'Close-grip push-ups'],
+    'dead-hang': ['Bar hang'],
+    'bench-dips': ['Triceps dips', 'Chair dips'],
+    'pike-push-ups': ['Pike press-ups'],
+    'inverted-rows': ['Australian pull-ups'],
+    'incline-push-ups': ['Incline press-ups'],
+    'wall-push-ups': ['Wall press-ups'],
+    'decline-push-ups': ['Decline press-ups'],
+    'wide-push-ups': ['Wide press-ups'],
+    'plank-up-downs': ['Commandos'],
+    'band-external-rotations': ['Rotator cuff'],
+    'hindu-push-ups': ['Hindu press-ups'],
+    'clap-push-ups': ['Clap press-ups', 'Plyometric push-ups'],
+  },
   createHowTos: () => ({
     'push-ups': {
       steps: [

@@ -33,6 +33,20 @@ export const WEIGHTS_TEXT: CategoryText<'weights'> = {
     thrusters: 'Thrusters',
     'dumbbell-pullovers': 'Dumbbell pullovers',
   },
+  searchAliases: {
+    'barbell-squats': ['Back squats'],
+    'biceps-curls': ['Bicep curls', 'Dumbbell curls'],
+    'shoulder-press': ['Overhead press', 'Military press', 'OHP'],
+    'lateral-raises': ['Side raises'],
+    'barbell-rows': ['Bent-over rows'],
+    'romanian-deadlifts': ['RDL'],
+    'one-arm-dumbbell-rows': ['Single-arm rows'],
+    'dumbbell-flyes': ['Chest flyes', 'Dumbbell flies'],
+    'lying-leg-curls': ['Hamstring curls'],
+    'reverse-flyes': ['Rear delt flyes'],
+    'skull-crushers': ['Lying triceps extensions'],
+    'farmers-carry': ['Farmer’s walk'],
+  },
   createHowTos: () => ({
     'bench-press': {
       steps: [

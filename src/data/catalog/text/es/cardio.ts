@@ -27,6 +27,14 @@ export const CARDIO_TEXT: CategoryText<'cardio'> = {
     'broad-jumps': 'Saltos horizontales',
     'battle-ropes': 'Cuerdas de batalla',
   },
+  searchAliases: {
+    'jumping-jacks': ['Saltos de tijera', 'Polichinelas'],
+    'jump-rope': ['Saltar a la comba', 'Saltar la soga'],
+    cycling: ['Bicicleta'],
+    'stationary-bike': ['Bicicleta fija'],
+    swimming: ['Nadar'],
+    dancing: ['Bailar'],
+  },
   createHowTos: () => ({
     'jumping-jacks': {
       steps: [

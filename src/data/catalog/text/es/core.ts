@@ -31,6 +31,12 @@ export const CORE_TEXT: CategoryText<'core'> = {
     'toes-to-bar': 'Pies a la barra',
     'l-sit': 'L-sit',
   },
+  searchAliases: {
+    crunches: ['Abdominales'],
+    'reverse-crunches': ['Abdominales inversos'],
+    'v-ups': ['Navajas'],
+    'back-extensions': ['Hiperextensiones'],
+  },
   createHowTos: () => ({
     plank: {
       steps: [

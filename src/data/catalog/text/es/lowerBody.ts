@@ -33,6 +33,17 @@ export const LOWER_BODY_TEXT: CategoryText<'lowerBody'> = {
     'sliding-leg-curls': 'Curl femoral deslizante',
     'nordic-curls': 'Curl nórdico',
   },
+  searchAliases: {
+    squats: ['Cuclillas'],
+    lunges: ['Desplantes', 'Estocadas'],
+    'glute-bridges': ['Elevación de pelvis'],
+    'calf-raises': ['Gemelos', 'Pantorrillas'],
+    'reverse-lunges': ['Desplantes hacia atrás', 'Estocadas hacia atrás'],
+    'side-lunges': ['Desplantes laterales', 'Estocadas laterales'],
+    'walking-lunges': ['Desplantes caminando', 'Estocadas caminando'],
+    'jumping-lunges': ['Desplantes con salto', 'Estocadas con salto'],
+    'curtsy-lunges': ['Desplantes cruzados', 'Estocadas cruzadas'],
+  },
   createHowTos: () => ({
     squats: {
       steps: [

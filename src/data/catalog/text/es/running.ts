@@ -13,6 +13,16 @@ export const RUNNING_TEXT: CategoryText<'running'> = {
     'hill-repeats': 'Repeticiones en cuesta',
     'tempo-run': 'Carrera tempo',
   },
+  searchAliases: {
+    running: ['Carrera'],
+    walking: ['Andar', 'Caminata'],
+    jogging: ['Trote', 'Footing'],
+    hiking: ['Excursión'],
+    'treadmill-running': ['Caminadora', 'Trotadora', 'Cinta de correr'],
+    'interval-running': ['Series'],
+    sprints: ['Esprints'],
+    'hill-repeats': ['Cuestas'],
+  },
   createHowTos: () => ({
     running: {
       steps: [

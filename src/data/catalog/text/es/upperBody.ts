@@ -31,6 +31,24 @@ export const UPPER_BODY_TEXT: CategoryText<'upperBody'> = {
     'wall-handstand': 'Parada de manos en pared',
     'muscle-ups': 'Muscle-ups',
   },
+  searchAliases: {
+    'push-ups': ['Lagartijas', 'Flexiones de brazos', 'Flexiones de pecho'],
+    'knee-push-ups': ['Lagartijas de rodillas'],
+    'diamond-push-ups': ['Lagartijas diamante'],
+    'dead-hang': ['Colgarse de la barra'],
+    'bench-dips': ['Fondos de tríceps', 'Fondos en silla'],
+    'pike-push-ups': ['Lagartijas en pica'],
+    'inverted-rows': ['Dominadas australianas'],
+    'incline-push-ups': ['Lagartijas inclinadas'],
+    'wall-push-ups': ['Lagartijas en pared'],
+    'decline-push-ups': ['Lagartijas declinadas'],
+    'wide-push-ups': ['Lagartijas abiertas'],
+    'band-rows': ['Remo con liga'],
+    'band-external-rotations': ['Manguito rotador'],
+    'hindu-push-ups': ['Lagartijas hindúes'],
+    'clap-push-ups': ['Lagartijas con aplauso'],
+    'wall-handstand': ['Pino'],
+  },
   createHowTos: () => ({
     'push-ups': {
       steps: [

@@ -33,6 +33,16 @@ export const WEIGHTS_TEXT: CategoryText<'weights'> = {
     thrusters: 'Thrusters',
     'dumbbell-pullovers': 'Pullover con mancuerna',
   },
+  searchAliases: {
+    'bench-press': ['Press banca plano'],
+    'shoulder-press': ['Press militar'],
+    'lateral-raises': ['Vuelos laterales'],
+    'hip-thrusts': ['Empuje de cadera'],
+    'seated-cable-rows': ['Remo sentado'],
+    'lying-leg-curls': ['Curl femoral tumbado'],
+    'reverse-flyes': ['Vuelos posteriores'],
+    'skull-crushers': ['Rompecráneos'],
+  },
   createHowTos: () => ({
     'bench-press': {
       steps: [

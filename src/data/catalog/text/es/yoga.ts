@@ -30,6 +30,13 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
     'easy-pose': 'Postura fácil',
     'corpse-pose': 'Savasana',
   },
+  searchAliases: {
+    'warrior-1': ['Guerrero 1'],
+    'warrior-2': ['Guerrero 2'],
+    'warrior-3': ['Guerrero 3'],
+    'easy-pose': ['Meditación'],
+    'corpse-pose': ['Postura del cadáver'],
+  },
   createHowTos: () => ({
     'sun-salutation': {
       steps: [

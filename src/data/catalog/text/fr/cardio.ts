@@ -27,6 +27,13 @@ export const CARDIO_TEXT: CategoryText<'cardio'> = {
     'broad-jumps': 'Sauts en longueur sans élan',
     'battle-ropes': 'Battle rope',
   },
+  searchAliases: {
+    'jumping-jacks': ['Sauts avec écart'],
+    'jump-rope': ['Saut à la corde'],
+    cycling: ['Cyclisme', 'VTT'],
+    swimming: ['Nager', 'Piscine'],
+    shadowboxing: ['Boxe'],
+  },
   createHowTos: () => ({
     'jumping-jacks': {
       steps: [

@@ -31,6 +31,21 @@ export const CORE_TEXT: CategoryText<'core'> = {
     'toes-to-bar': 'Toes-to-bar',
     'l-sit': 'L-sit',
   },
+  searchAliases: {
+    plank: ['Gainage ventral'],
+    crunches: ['Abdos', 'Abdominaux'],
+    'sit-ups': ['Abdos', 'Abdominaux', 'Redressements assis'],
+    'leg-raises': ['Abdos du bas'],
+    'side-plank': ['Planche latérale'],
+    'bicycle-crunches': ['Abdos vélo'],
+    'russian-twists': ['Rotations russes'],
+    'reverse-crunches': ['Abdos inversés'],
+    'v-ups': ['Abdos en V', 'Portefeuille'],
+    'hollow-hold': ['Gainage cuillère'],
+    'ab-wheel-rollouts': ['Roulette à abdos'],
+    'bear-plank': ['Gainage de l’ours'],
+    'reverse-plank': ['Gainage dorsal'],
+  },
   createHowTos: () => ({
     plank: {
       steps: [

@@ -33,6 +33,12 @@ export const LOWER_BODY_TEXT: CategoryText<'lowerBody'> = {
     'sliding-leg-curls': 'Leg curl glissé',
     'nordic-curls': 'Nordic curl',
   },
+  searchAliases: {
+    squats: ['Flexions de jambes'],
+    'glute-bridges': ['Relevés de bassin'],
+    'calf-raises': ['Extensions mollets'],
+    'step-ups': ['Montées sur banc'],
+  },
   createHowTos: () => ({
     squats: {
       steps: [

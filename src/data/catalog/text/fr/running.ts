@@ -13,6 +13,13 @@ export const RUNNING_TEXT: CategoryText<'running'> = {
     'hill-repeats': 'Répétitions en côte',
     'tempo-run': 'Course tempo',
   },
+  searchAliases: {
+    running: ['Courir'],
+    walking: ['Marcher', 'Promenade'],
+    'treadmill-running': ['Tapis de course', 'Tapis roulant'],
+    'interval-running': ['Intervalles'],
+    'tempo-run': ['Course au seuil'],
+  },
   createHowTos: () => ({
     running: {
       steps: [

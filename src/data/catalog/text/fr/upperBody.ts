@@ -31,6 +31,14 @@ export const UPPER_BODY_TEXT: CategoryText<'upperBody'> = {
     'wall-handstand': 'Équilibre sur les mains au mur',
     'muscle-ups': 'Muscle-ups',
   },
+  searchAliases: {
+    'diamond-push-ups': ['Pompes serrées'],
+    'pull-ups': ['Tractions en pronation'],
+    'bench-dips': ['Dips sur chaise'],
+    'inverted-rows': ['Rowing inversé'],
+    'band-external-rotations': ['Coiffe des rotateurs'],
+    'wall-handstand': ['ATR', 'Poirier'],
+  },
   createHowTos: () => ({
     'push-ups': {
       steps: [

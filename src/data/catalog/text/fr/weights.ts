@@ -33,6 +33,13 @@ export const WEIGHTS_TEXT: CategoryText<'weights'> = {
     thrusters: 'Thrusters',
     'dumbbell-pullovers': 'Pull-over avec haltère',
   },
+  searchAliases: {
+    'shoulder-press': ['Développé militaire'],
+    'lat-pulldowns': ['Tirage poitrine'],
+    'one-arm-dumbbell-rows': ['Rowing bûcheron'],
+    'seated-cable-rows': ['Rowing assis'],
+    shrugs: ['Haussements d’épaules'],
+  },
   createHowTos: () => ({
     'bench-press': {
       steps: [

@@ -30,6 +30,12 @@ export const YOGA_TEXT: CategoryText<'yoga'> = {
     'easy-pose': 'Posture du tailleur',
     'corpse-pose': 'Savasana',
   },
+  searchAliases: {
+    'warrior-1': ['Guerrier 1'],
+    'warrior-2': ['Guerrier 2'],
+    'warrior-3': ['Guerrier 3'],
+    'corpse-pose': ['Posture du cadavre'],
+  },
   createHowTos: () => ({
     'sun-salutation': {
       steps: [

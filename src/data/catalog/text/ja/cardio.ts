@@ -27,6 +27,17 @@ export const CARDIO_TEXT: CategoryText<'cardio'> = {
     'broad-jumps': '立ち幅跳び',
     'battle-ropes': 'バトルロープ',
   },
+  searchAliases: {
+    'jump-rope': ['なわとび'],
+    'high-knees': ['ももあげ', 'ハイニー'],
+    cycling: ['自転車', 'じてんしゃ'],
+    'stationary-bike': ['エアロバイク'],
+    'stair-climbing': ['かいだんしょうこう'],
+    swimming: ['すいえい', 'スイミング'],
+    elliptical: ['エリプティカル'],
+    'marching-in-place': ['そのばあしぶみ'],
+    'broad-jumps': ['たちはばとび'],
+  },
   createHowTos: () => ({
     'jumping-jacks': {
       steps: [

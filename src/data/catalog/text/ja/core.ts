@@ -31,6 +31,14 @@ export const CORE_TEXT: CategoryText<'core'> = {
     'toes-to-bar': 'トゥトゥバー',
     'l-sit': 'Lシット',
   },
+  searchAliases: {
+    crunches: ['腹筋', 'ふっきん'],
+    'sit-ups': ['じょうたいおこし（ふっきん）', 'シットアップ'],
+    'leg-raises': ['足上げ腹筋', 'あしあげふっきん'],
+    'v-ups': ['ブイじふっきん', 'Vじふっきん', 'Vアップ'],
+    'ab-wheel-rollouts': ['ふっきんローラー', 'アブローラー'],
+    'back-extensions': ['背筋', 'はいきん'],
+  },
   createHowTos: () => ({
     plank: {
       steps: [

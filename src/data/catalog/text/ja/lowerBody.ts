@@ -33,6 +33,20 @@ export const LOWER_BODY_TEXT: CategoryText<'lowerBody'> = {
     'sliding-leg-curls': 'スライディングレッグカール',
     'nordic-curls': 'ノルディックハムストリング',
   },
+  searchAliases: {
+    'glute-bridges': ['グルートブリッジ'],
+    'calf-raises': ['かかと上げ', 'かかとあげ'],
+    'reverse-lunges': ['リバースランジ'],
+    'sumo-squats': ['スモウスクワット'],
+    'jump-squats': ['ジャンプスクワット'],
+    'step-ups': ['踏み台昇降', 'ふみだいしょうこう'],
+    'single-leg-glute-bridges': ['かたあしヒップリフト'],
+    'single-leg-deadlifts': ['かたあしデッドリフト'],
+    'sit-to-stands': ['いすスクワット'],
+    'pistol-squats': ['片足スクワット'],
+    'single-leg-balance': ['かたあしだち'],
+    'nordic-curls': ['ノルディックカール'],
+  },
   createHowTos: () => ({
     squats: {
       steps: [

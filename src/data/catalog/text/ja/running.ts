@@ -13,6 +13,17 @@ export const RUNNING_TEXT: CategoryText<'running'> = {
     'hill-repeats': '坂道ダッシュ',
     'tempo-run': 'テンポ走',
   },
+  searchAliases: {
+    running: ['走る', 'はしる'],
+    walking: ['散歩', 'さんぽ'],
+    hiking: ['登山', 'とざん', 'トレッキング'],
+    'treadmill-running': ['トレッドミル', 'ルームランナー'],
+    'interval-running': ['インターバルそう'],
+    'trail-running': ['トレラン'],
+    sprints: ['スプリント'],
+    'hill-repeats': ['さかみちダッシュ'],
+    'tempo-run': ['テンポそう', 'ペース走'],
+  },
   createHowTos: () => ({
     running: {
       steps: [

@@ -31,6 +31,29 @@ export const UPPER_BODY_TEXT: CategoryText<'upperBody'> = {
     'wall-handstand': '壁倒立',
     'muscle-ups': 'マッスルアップ',
   },
+  searchAliases: {
+    'push-ups': ['うでたてふせ', 'プッシュアップ'],
+    'knee-push-ups': [
+      'ひざつきうでたてふせ',
+      '膝つき腕立て伏せ',
+      'ニープッシュアップ',
+    ],
+    'diamond-push-ups': ['ナロープッシュアップ', 'ダイヤモンド腕立て伏せ'],
+    'pull-ups': ['けんすい', 'プルアップ', 'チンニング'],
+    'dead-hang': ['ぶらさがり', 'デッドハング'],
+    'bench-dips': ['リバースプッシュアップ'],
+    'inverted-rows': ['ななめけんすい', 'インバーテッドロウ'],
+    'chin-ups': ['さかてけんすい', 'ぎゃくてけんすい', 'チンアップ'],
+    'wall-push-ups': ['かべうでたてふせ', 'ウォールプッシュアップ'],
+    'wide-push-ups': ['ワイド腕立て伏せ'],
+    'arm-circles': ['うでまわし', 'アームサークル'],
+    'band-rows': ['バンドロウ'],
+    'negative-pull-ups': ['ネガティブけんすい', 'ネガティブプルアップ'],
+    'prone-y-raises': ['うつぶせYレイズ'],
+    'scapular-pull-ups': ['けんこうこつけんすい', 'スキャプラプルアップ'],
+    'band-external-rotations': ['ローテーターカフ'],
+    'wall-handstand': ['かべとうりつ', '逆立ち', 'さかだち'],
+  },
   createHowTos: () => ({
     'push-ups': {
       steps: [

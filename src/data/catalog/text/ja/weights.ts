@@ -33,6 +33,17 @@ export const WEIGHTS_TEXT: CategoryText<'weights'> = {
     thrusters: 'スラスター',
     'dumbbell-pullovers': 'ダンベルプルオーバー',
   },
+  searchAliases: {
+    'barbell-squats': ['バックスクワット'],
+    'biceps-curls': ['ダンベルカール'],
+    'shoulder-press': ['オーバーヘッドプレス'],
+    'lateral-raises': ['ラテラルレイズ'],
+    'barbell-rows': ['バーベルロウ', 'ベントオーバーローイング'],
+    'one-arm-dumbbell-rows': ['ダンベルロウ', 'ダンベルローイング'],
+    'triceps-pushdowns': ['トライセプスプッシュダウン'],
+    'seated-cable-rows': ['シーテッドローイング'],
+    'reverse-flyes': ['リバースフライ'],
+  },
   createHowTos: () => ({
     'bench-press': {
       steps: [

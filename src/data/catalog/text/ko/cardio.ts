@@ -27,6 +27,18 @@ export const CARDIO_TEXT: CategoryText<'cardio'> = {
     'broad-jumps': '제자리멀리뛰기',
     'battle-ropes': '배틀 로프',
   },
+  searchAliases: {
+    'jumping-jacks': ['점핑잭', 'PT 체조'],
+    burpees: ['버피 테스트'],
+    'high-knees': ['무릎 높이 들어 뛰기'],
+    cycling: ['사이클', '라이딩'],
+    'stationary-bike': ['실내 사이클', '스피닝'],
+    'stair-climbing': ['천국의 계단'],
+    elliptical: ['엘립티컬'],
+    shadowboxing: ['쉐도우 복싱'],
+    dancing: ['춤'],
+    inchworms: ['인치웜'],
+  },
   createHowTos: () => ({
     'jumping-jacks': {
       steps: [

@@ -31,6 +31,13 @@ export const CORE_TEXT: CategoryText<'core'> = {
     'toes-to-bar': '토 투 바',
     'l-sit': '엘싯',
   },
+  searchAliases: {
+    crunches: ['복근 운동'],
+    'sit-ups': ['싯업', '복근 운동'],
+    'leg-raises': ['누워서 다리 올리기'],
+    'v-ups': ['V업'],
+    'ab-wheel-rollouts': ['AB 슬라이드', '복근 롤러'],
+  },
   createHowTos: () => ({
     plank: {
       steps: [

@@ -33,6 +33,17 @@ export const LOWER_BODY_TEXT: CategoryText<'lowerBody'> = {
     'sliding-leg-curls': '슬라이딩 레그 컬',
     'nordic-curls': '노르딕 컬',
   },
+  searchAliases: {
+    squats: ['스쾃', '맨몸 스쿼트'],
+    'glute-bridges': ['글루트 브릿지', '힙 브리지'],
+    'calf-raises': ['까치발 들기', '종아리 운동'],
+    'reverse-lunges': ['리버스 런지'],
+    'sumo-squats': ['스모 스쿼트'],
+    'donkey-kicks': ['동키 킥'],
+    'curtsy-lunges': ['커시 런지'],
+    'pistol-squats': ['한 발 스쿼트'],
+    'single-leg-balance': ['외발 서기'],
+  },
   createHowTos: () => ({
     squats: {
       steps: [

@@ -13,6 +13,15 @@ export const RUNNING_TEXT: CategoryText<'running'> = {
     'hill-repeats': '언덕 달리기',
     'tempo-run': '템포 런',
   },
+  searchAliases: {
+    running: ['러닝', '런닝'],
+    walking: ['산책', '워킹'],
+    hiking: ['하이킹', '트레킹'],
+    'treadmill-running': ['런닝머신', '트레드밀'],
+    'interval-running': ['인터벌 달리기'],
+    sprints: ['스프린트'],
+    'hill-repeats': ['업힐'],
+  },
   createHowTos: () => ({
     running: {
       steps: [

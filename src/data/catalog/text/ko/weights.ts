@@ -33,6 +33,19 @@ export const WEIGHTS_TEXT: CategoryText<'weights'> = {
     thrusters: '덤벨 쓰러스터',
     'dumbbell-pullovers': '덤벨 풀오버',
   },
+  searchAliases: {
+    'barbell-squats': ['백 스쿼트'],
+    'biceps-curls': ['이두 컬', '바이셉스 컬', '암 컬'],
+    'shoulder-press': ['오버헤드 프레스', '밀리터리 프레스'],
+    'lat-pulldowns': ['렛 풀다운'],
+    'lateral-raises': ['사레레'],
+    'barbell-rows': ['벤트오버 로우'],
+    'hip-thrusts': ['힙 스러스트', '힙 쓰러스터'],
+    'triceps-pushdowns': ['트라이셉스 푸쉬다운', '케이블 푸쉬다운'],
+    'reverse-flyes': ['리버스 플라이', '벤레레'],
+    'skull-crushers': ['스컬 크러셔'],
+    'farmers-carry': ['파머스 캐리'],
+  },
   createHowTos: () => ({
     'bench-press': {
       steps: [
