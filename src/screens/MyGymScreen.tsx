@@ -15,6 +15,7 @@ import { SegmentedControl } from '../components/common/SegmentedControl';
 import { TwoPane } from '../components/common/TwoPane';
 import { UnlockablePreview } from '../components/gym/UnlockablePreview';
 import type { Unlockable } from '../domain/rewards/reward';
+import { useLayout } from '../hooks/useLayout';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useStores } from '../hooks/useStores';
 import { useStoreValue } from '../hooks/useStoreValue';
@@ -33,14 +34,16 @@ export function MyGymScreen(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
-  const { isSplit, isMascotWide, isPreviewSticky, columnCount } =
-    useGymLayout();
+  const { isTwoPane } = useLayout();
   const [selectedSection, setSelectedSection] = useState<GymSection>('medal');
   // Both are deferred, so that a grid of artwork mounts in a time-sliced render.
   const section = useDeferredValue(selectedSection);
   const metrics = useDeferredValue(
     useStoreValue(useStores().rewardStore, state => state.metrics),
     null,
+  );
+  const { isSplit, mascotLayout, isPreviewSticky, columnCount } = useGymLayout(
+    section !== 'medal',
   );
   const getStatus = useUnlockableStatus();
   const { previewedItem, playCount, chooseItem } = useGalleryPreview(section);
@@ -70,11 +73,11 @@ export function MyGymScreen(): ReactElement {
 
   // Waits for the new section to mount, because the old one can be too short to scroll that far.
   useEffect(() => {
-    if (section !== previousSectionRef.current && !isSplit) {
+    if (section !== previousSectionRef.current && !isTwoPane) {
       scrollPastMascot();
     }
     previousSectionRef.current = section;
-  }, [isSplit, scrollPastMascot, section]);
+  }, [isTwoPane, scrollPastMascot, section]);
 
   const mascot = (
     <View
@@ -82,7 +85,7 @@ export function MyGymScreen(): ReactElement {
         mascotHeightRef.current = event.nativeEvent.layout.height;
       }}
     >
-      <GymMascot isWide={isMascotWide} />
+      <GymMascot layout={mascotLayout} />
     </View>
   );
   const sectionControl = (

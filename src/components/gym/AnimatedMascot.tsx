@@ -108,5 +108,12 @@ export function AnimatedMascot({
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'flex-end' },
-  hearts: { position: 'absolute', inset: -60, pointerEvents: 'none' },
+  hearts: {
+    position: 'absolute',
+    top: -80,
+    right: -60,
+    bottom: 0,
+    left: -60,
+    pointerEvents: 'none',
+  },
 });

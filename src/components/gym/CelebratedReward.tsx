@@ -1,16 +1,19 @@
+import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Reward } from '../../domain/rewards/reward';
 import { useLayout } from '../../hooks/useLayout';
-import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
 import { RewardArtwork } from './RewardArtwork';
 import { RewardRays } from './RewardRays';
 import { formatRewardRule } from './rewardText';
 import { ScaleIn } from './ScaleIn';
 
 const MAX_RAYS_SIZE = 260;
-const MAX_WINDOW_HEIGHT_RATIO = 0.3;
+const MIN_RAYS_SIZE = 96;
+/** What the dialog's texts, buttons and margins need at the largest text size. */
+const RESERVED_HEIGHT = 400;
 
 interface CelebratedRewardProps {
   reward: Reward;
@@ -22,11 +25,11 @@ export function CelebratedReward({
   const { t } = useTranslation();
   const size = Math.min(
     MAX_RAYS_SIZE,
-    useLayout().height * MAX_WINDOW_HEIGHT_RATIO,
+    Math.max(MIN_RAYS_SIZE, useLayout().height - RESERVED_HEIGHT),
   );
   return (
     <ScrollView alwaysBounceVertical={false}>
-      <View style={[styles.artwork, { height: size }]}>
+      <View style={[styles.centered, { height: size }]}>
         <RewardRays />
         <ScaleIn>
           <RewardArtwork
@@ -35,13 +38,13 @@ export function CelebratedReward({
           />
         </ScaleIn>
       </View>
-      <AppText tone="heroTextSecondary" align="center" maxFontScale={1.5}>
-        {formatRewardRule(t, reward)}
-      </AppText>
+      <View style={styles.centered}>
+        <Badge icon={Check} label={formatRewardRule(t, reward)} />
+      </View>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  artwork: { alignItems: 'center', justifyContent: 'center' },
+  centered: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -13,18 +13,23 @@ import { HeroCard } from '../common/HeroCard';
 import { ProgressBar } from '../common/ProgressBar';
 import { AnimatedMascot } from './AnimatedMascot';
 
+const MASCOT_SIZES = { regular: 160, wide: 220, tall: 320 };
+const COMPACT_MASCOT_SIZE = 124;
+
+/** `wide` puts the button beside the mascot, and `tall` puts the texts below it. */
+export type MascotCardLayout = keyof typeof MASCOT_SIZES;
+
 interface MascotCardProps {
   checkInCount: number;
   isCheckedIn: boolean;
-  /** Puts the button beside the mascot instead of below it. */
-  isWide: boolean;
+  layout: MascotCardLayout;
   onCheckIn: () => void;
 }
 
 export function MascotCard({
   checkInCount,
   isCheckedIn,
-  isWide,
+  layout,
   onCheckIn,
 }: MascotCardProps): ReactElement {
   const { t } = useTranslation();
@@ -32,8 +37,8 @@ export function MascotCard({
   const { isCompact, isLargeText } = useLayout();
   const [reactionCount, setReactionCount] = useState(0);
   const { stage, next, fraction } = calculateMascotProgress(checkInCount);
-  const isStacked = isLargeText && !isWide;
-  const regularMascotSize = isWide ? 220 : 160;
+  const isWide = layout === 'wide';
+  const isStacked = layout === 'tall' || (isLargeText && !isWide);
 
   function handleCheckIn(): void {
     onCheckIn();
@@ -55,7 +60,7 @@ export function MascotCard({
       <View style={[styles.summary, !isStacked && styles.row]}>
         <AnimatedMascot
           stage={stage}
-          size={isCompact ? 124 : regularMascotSize}
+          size={isCompact ? COMPACT_MASCOT_SIZE : MASCOT_SIZES[layout]}
           jumpCount={reactionCount}
         />
         <View

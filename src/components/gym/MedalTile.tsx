@@ -38,13 +38,13 @@ export function MedalTile({
         ? [name, status]
         : [name, t('gym.locked'), status]
       ).join(', ')}
-      artwork={
+      renderArtwork={size => (
         <MedalArtwork
           family={family}
           tier={isEarned ? tier : 'locked'}
-          size={68}
+          size={size}
         />
-      }
+      )}
       name={name}
       status={status}
       onPress={onPress}

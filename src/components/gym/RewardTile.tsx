@@ -14,7 +14,7 @@ interface RewardTileProps extends Pick<
   ViewProps,
   'role' | 'aria-label' | 'aria-checked'
 > {
-  artwork: ReactNode;
+  renderArtwork: (size: number) => ReactNode;
   name: string;
   status: string;
   statusIcon?: LucideIcon;
@@ -27,7 +27,7 @@ interface RewardTileProps extends Pick<
 }
 
 export function RewardTile({
-  artwork,
+  renderArtwork,
   name,
   status,
   statusIcon: StatusIcon,
@@ -36,7 +36,8 @@ export function RewardTile({
   ...cardProps
 }: RewardTileProps): ReactElement {
   const { colors } = useTheme();
-  const nameFontSize = useLayout().isCompact ? 12 : 13;
+  const { isCompact, isTwoPane } = useLayout();
+  const nameFontSize = isCompact ? 12 : 13;
   return (
     <Card
       {...cardProps}
@@ -45,7 +46,7 @@ export function RewardTile({
         isHighlighted && { borderColor: colors.textSecondary },
       ]}
     >
-      <View style={styles.artwork}>{artwork}</View>
+      <View style={styles.artwork}>{renderArtwork(isTwoPane ? 92 : 66)}</View>
       <AppText
         variant="caption"
         weight="bold"

@@ -48,11 +48,11 @@ function UnlockableTileView({
       role="radio"
       aria-checked={status === 'inUse'}
       aria-label={labelParts.join(', ')}
-      artwork={
+      renderArtwork={size => (
         <View style={isLocked && styles.locked}>
-          <RewardArtwork reward={unlockable} size={64} />
+          <RewardArtwork reward={unlockable} size={size} />
         </View>
-      }
+      )}
       name={name}
       status={statusText}
       statusIcon={isLocked ? Lock : undefined}

@@ -1,13 +1,16 @@
 import { memo, type ReactElement } from 'react';
-import { MascotCard } from '../../components/gym/MascotCard';
+import {
+  MascotCard,
+  type MascotCardLayout,
+} from '../../components/gym/MascotCard';
 import { useStores } from '../../hooks/useStores';
 import { useStoreValue } from '../../hooks/useStoreValue';
 
 interface GymMascotProps {
-  isWide: boolean;
+  layout: MascotCardLayout;
 }
 
-function GymMascotView({ isWide }: GymMascotProps): ReactElement {
+function GymMascotView({ layout }: GymMascotProps): ReactElement {
   const { activityStore, rewardStore } = useStores();
   const todayDate = useStoreValue(
     activityStore,
@@ -18,7 +21,7 @@ function GymMascotView({ isWide }: GymMascotProps): ReactElement {
     <MascotCard
       checkInCount={checkInDates.size}
       isCheckedIn={checkInDates.has(todayDate)}
-      isWide={isWide}
+      layout={layout}
       onCheckIn={rewardStore.getState().recordCheckIn}
     />
   );
