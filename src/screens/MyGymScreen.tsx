@@ -36,11 +36,12 @@ export function MyGymScreen(): ReactElement {
   const isMotionReduced = useReducedMotion();
   const { isTwoPane } = useLayout();
   const [selectedSection, setSelectedSection] = useState<GymSection>('medal');
-  // Both are deferred, so that a grid of artwork mounts in a time-sliced render.
+  // Both are deferred, so that the artwork mounts in a time-sliced render.
   const section = useDeferredValue(selectedSection);
-  const metrics = useDeferredValue(
-    useStoreValue(useStores().rewardStore, state => state.metrics),
-    null,
+  const isContentMounted = useDeferredValue(true, false);
+  const metrics = useStoreValue(
+    useStores().rewardStore,
+    state => state.metrics,
   );
   const { isSplit, mascotLayout, isPreviewSticky, columnCount } = useGymLayout(
     section !== 'medal',
@@ -78,6 +79,14 @@ export function MyGymScreen(): ReactElement {
     }
     previousSectionRef.current = section;
   }, [isTwoPane, scrollPastMascot, section]);
+
+  if (!isContentMounted) {
+    return (
+      <Screen>
+        <GymHeader section={section} />
+      </Screen>
+    );
+  }
 
   const mascot = (
     <View
