@@ -18,7 +18,7 @@ interface AppProps {
 
 export function App({ services }: AppProps): ReactElement {
   const [launchStore] = useState(() => createLaunchStore(services));
-  const { i18n, stores, launchError, launchApp, closeApp } =
+  const { i18n, stores, launchCount, launchError, launchApp, closeApp } =
     useStore(launchStore);
   const hasContent = stores !== null || launchError !== null;
 
@@ -39,7 +39,7 @@ export function App({ services }: AppProps): ReactElement {
         <ServicesContext value={services}>
           <I18nextProvider i18n={i18n}>
             {stores ? (
-              <StoresContext value={stores}>
+              <StoresContext key={launchCount} value={stores}>
                 <AppShell />
               </StoresContext>
             ) : (

@@ -1,3 +1,4 @@
+import { getReps } from './daySummary';
 import { addDays, type LocalDate } from './localDate';
 import {
   listTrainingDays,
@@ -52,6 +53,22 @@ export function calculateLifetimeTotals(
   return today.status === 'goal'
     ? totals
     : { ...totals, currentStreak: pastTotals.currentStreak };
+}
+
+/** True when the exercise has no reps and no past goal, so that deleting it changes no record. */
+export function isExerciseUnused(
+  { pastDays }: History,
+  today: TrainingDay,
+  exerciseId: string,
+): boolean {
+  return (
+    getReps(today.summary, exerciseId) === 0 &&
+    pastDays.every(
+      day =>
+        !day.goals.get(exerciseId)?.active &&
+        getReps(day.summary, exerciseId) === 0,
+    )
+  );
 }
 
 function addDayToTotals(

@@ -59,6 +59,8 @@ export function createFormatters(language: Language): Formatters {
     (name: DateFormatName) =>
     (localDate: LocalDate): string =>
       getDateFormat(language, name).format(Date.parse(localDate));
+  // Spanish formats an hour alone as a bare number.
+  const hourFormatName = language === 'es' ? 'hourMinute' : 'hour';
   const formatMonthDay = createDateFormatter('monthDay');
 
   return {
@@ -83,7 +85,9 @@ export function createFormatters(language: Language): Formatters {
         SUNDAY_TIMESTAMP + weekday * DAY_MS,
       ),
     formatHour: hour =>
-      getDateFormat(language, 'hour').format(SUNDAY_TIMESTAMP + hour * HOUR_MS),
+      getDateFormat(language, hourFormatName).format(
+        SUNDAY_TIMESTAMP + hour * HOUR_MS,
+      ),
     formatDuration,
   };
 }

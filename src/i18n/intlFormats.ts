@@ -14,6 +14,7 @@ const DATE_OPTIONS = {
   shortWeekday: { weekday: 'short' },
   narrowWeekday: { weekday: 'narrow' },
   hour: { hour: 'numeric' },
+  hourMinute: { hour: 'numeric', minute: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 type NumberFormatName = keyof typeof NUMBER_OPTIONS;

@@ -14,6 +14,7 @@ import { useStores } from '../hooks/useStores';
 import type { RootScreenProps } from '../navigation/routes';
 import { sizes } from '../theme/spacing';
 import { useActiveGoal } from './counter/useActiveGoal';
+import { DeleteExerciseButton } from './goal/DeleteExerciseButton';
 import { GoalFields } from './goal/GoalFields';
 import { RenameButton } from './goal/RenameButton';
 import { useGoalDraft } from './goal/useGoalDraft';
@@ -56,7 +57,11 @@ export function GoalEditScreen({
       return;
     }
     removeExercise(exercise);
-    // `goBack` could reveal the Counter of the removed exercise.
+    returnToList();
+  }
+
+  // `goBack` could reveal the Counter of the removed exercise.
+  function returnToList(): void {
     if (navigation.getState().routes.some(({ name }) => name === 'Catalog')) {
       navigation.popTo('Catalog', undefined, { merge: true });
     } else {
@@ -92,6 +97,9 @@ export function GoalEditScreen({
           {t(isAdded ? 'goal.appliesFromToday' : 'goal.changeLater')}
         </AppText>
         {isFooterCompact && removeButton}
+        {exercise.isCustom && (
+          <DeleteExerciseButton exercise={exercise} onDeleted={returnToList} />
+        )}
       </ScrollContent>
       <ScreenFooter>
         <Button label={t('common.save')} onPress={handleSave} />

@@ -32,7 +32,7 @@ export function createBackupRestorer(context: StoreContext): BackupRestorer {
   let lastOperation: Promise<unknown> = eraseLeftoverData();
 
   // A restart awaits each cleanup's result, so no write to this instance can reach into the next launch.
-  context.addCleanup((): unknown => lastOperation);
+  context.addCleanup(() => lastOperation);
 
   async function eraseLeftoverData(): Promise<void> {
     try {

@@ -14,7 +14,7 @@ export function createSerialTask(
   let lastRun = Promise.resolve();
   let isRunQueued = false;
 
-  addCleanup((): unknown => {
+  addCleanup(() => {
     abortController.abort();
     return lastRun;
   });

@@ -25,6 +25,8 @@ interface ExerciseState {
   ) => string;
   /** `name` must have passed `validateCustomName`. */
   renameCustomExercise: (exerciseId: string, name: string) => void;
+  /** Only for an exercise for which `isExerciseUnused` is true. */
+  deleteCustomExercise: (exerciseId: string) => void;
 }
 
 export type ExerciseStore = StoreApi<ExerciseState>;
@@ -88,6 +90,13 @@ export function createExerciseStore(
           { id, ...fields, createdAt: services.clock.getNow() },
         ]);
         return id;
+      },
+
+      deleteCustomExercise: exerciseId => {
+        get().removeExercise(exerciseId);
+        saveCustomExercises(
+          get().customExercises.filter(({ id }) => id !== exerciseId),
+        );
       },
 
       renameCustomExercise: (exerciseId, name) =>

@@ -22,6 +22,8 @@ interface LaunchState {
   i18n: i18n;
   /** `null` until a launch has succeeded. */
   stores: AppStores | null;
+  /** Increases with each new set of stores. */
+  launchCount: number;
   launchError: LaunchError | null;
   /** Also the retry after an error. */
   launchApp: () => Promise<void>;
@@ -103,7 +105,11 @@ export function createLaunchStore(services: Services): LaunchStore {
       },
       launchData,
     );
-    store.setState({ stores, launchError: null });
+    store.setState(({ launchCount }) => ({
+      stores,
+      launchCount: launchCount + 1,
+      launchError: null,
+    }));
     void stores.activityStore.getState().loadHistory();
   }
 
@@ -132,6 +138,7 @@ export function createLaunchStore(services: Services): LaunchStore {
   const store = createStore<LaunchState>(() => ({
     i18n: translator,
     stores: null,
+    launchCount: 0,
     launchError: null,
     launchApp: () => launchApp(false),
     closeApp,

@@ -17,7 +17,7 @@ interface HomeExerciseCardProps {
 }
 
 /** Each card selects its own count, so that a rep or a tick renders one card. */
-export const HomeExerciseCard = memo(function HomeExerciseCard({
+export const HomeExerciseCard = memo(function HomeExerciseCardContent({
   goal,
   isSelected,
   onOpen,

@@ -37,7 +37,7 @@ export function ReminderGroup(): ReactElement {
           options={REMINDER_HOURS.map(value => ({
             value,
             // Spanish formats an hour as a bare number, so its string adds the minutes.
-            label: t('reminder.hourOption', { hour: formatHour(value) }),
+            label: formatHour(value),
           }))}
           value={settings.reminderHour}
           onChange={reminderHour => updateSettings({ reminderHour })}

@@ -129,6 +129,20 @@ describe('with 20 reps stored yesterday', () => {
     ).toBe(20);
   });
 
+  it('reports no data loss when Delete all interrupts the history load', async () => {
+    const launchStore = createNextLaunchStore();
+    const unsubscribe = launchStore.subscribe(({ stores }) => {
+      unsubscribe();
+      disk.data.primary.clear();
+      void stores.deleteAllData();
+    });
+    await launchStore.getState().launchApp();
+    await jest.advanceTimersByTimeAsync(0);
+    expect(launchStore.getState().stores.toastStore.getState().toasts).toEqual(
+      [],
+    );
+  });
+
   it('leaves the history unloaded while its read fails', async () => {
     const launchStore = createNextLaunchStore();
     launchStore.subscribe(() => Object.assign(disk, { shouldFailReads: true }));
