@@ -37,7 +37,12 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Catalog" component={CatalogScreen} />
       <Stack.Screen name="HowTo" component={HowToScreen} />
       <Stack.Screen name="GoalEdit" component={GoalEditScreen} />
-      <Stack.Screen name="ExerciseStats" component={ExerciseStatsScreen} />
+      <Stack.Screen
+        name="ExerciseStats"
+        component={ExerciseStatsScreen}
+        // It would also take horizontal drags from the charts.
+        options={{ fullScreenGestureEnabled: false }}
+      />
       <Stack.Screen
         name="ReorderExercises"
         component={ReorderExercisesScreen}

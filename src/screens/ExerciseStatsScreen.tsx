@@ -1,4 +1,4 @@
-import { useLayoutEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Screen } from '../components/common/Screen';
 import type { RootScreenProps } from '../navigation/routes';
 import { useReturnToList } from '../navigation/useReturnToList';
@@ -11,12 +11,6 @@ export function ExerciseStatsScreen({
 }: RootScreenProps<'ExerciseStats'>): ReactElement {
   const { exerciseId } = route.params;
   useReturnToList('Stats', exerciseId);
-
-  // iOS 26 swipes back from anywhere, which would take horizontal drags from the charts.
-  useLayoutEffect(
-    () => navigation.setOptions({ fullScreenGestureEnabled: false }),
-    [navigation],
-  );
 
   return (
     <Screen hasReadableWidth>

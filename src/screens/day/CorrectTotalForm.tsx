@@ -24,6 +24,9 @@ type SubmitStatus = 'idle' | 'invalid' | 'saving' | 'failed';
 interface CorrectTotalFormProps {
   exerciseId: string;
   localDate: LocalDate;
+  /** `undefined` until the first edit. The parent keeps it, because the lock unmounts a sheet's content. */
+  typedText: string | undefined;
+  onChangeText: (text: string) => void;
   onSaved: () => void;
   onCancel: () => void;
 }
@@ -32,6 +35,8 @@ interface CorrectTotalFormProps {
 export function CorrectTotalForm({
   exerciseId,
   localDate,
+  typedText,
+  onChangeText,
   onSaved,
   onCancel,
 }: CorrectTotalFormProps): ReactElement {
@@ -41,7 +46,7 @@ export function CorrectTotalForm({
   const { name, mode } = useExerciseResolver()(exerciseId);
   const { getDay, todayDate } = useTrainingDays();
   const day = getDay(localDate);
-  const [typedText, setTypedText] = useState<string>();
+
   const [status, setStatus] = useState<SubmitStatus>('idle');
   const [isConfirming, setIsConfirming] = useState(false);
   const reps = getReps(day.summary, exerciseId);
@@ -69,7 +74,7 @@ export function CorrectTotalForm({
   }
 
   function handleChangeText(nextText: string): void {
-    setTypedText(nextText);
+    onChangeText(nextText);
     setStatus('idle');
   }
 

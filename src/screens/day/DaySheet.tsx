@@ -38,12 +38,18 @@ export function DaySheet({ localDate, onClosed }: DaySheetProps): ReactElement {
   const day = getDay(localDate);
   const [isVisible, setIsVisible] = useState(true);
   const [editedExerciseId, setEditedExerciseId] = useState<string | null>(null);
+  const [typedText, setTypedText] = useState<string>();
   const [lastChange, setLastChange] = useState<DayChange | null>(null);
   const modalProps = {
     isVisible,
     onClose: () => setIsVisible(false),
     onClosed,
   };
+
+  function handleCorrect(exerciseId: string): void {
+    setEditedExerciseId(exerciseId);
+    setTypedText(undefined);
+  }
 
   function handleSaved(): void {
     setEditedExerciseId(null);
@@ -66,6 +72,8 @@ export function DaySheet({ localDate, onClosed }: DaySheetProps): ReactElement {
         <CorrectTotalForm
           exerciseId={editedExerciseId}
           localDate={localDate}
+          typedText={typedText}
+          onChangeText={setTypedText}
           onSaved={handleSaved}
           onCancel={() => setEditedExerciseId(null)}
         />
@@ -95,7 +103,7 @@ export function DaySheet({ localDate, onClosed }: DaySheetProps): ReactElement {
           key={result.exerciseId}
           exercise={resolveExercise(result.exerciseId)}
           result={result}
-          onCorrect={() => setEditedExerciseId(result.exerciseId)}
+          onCorrect={() => handleCorrect(result.exerciseId)}
         />
       ))}
       {results.length === 0 && (

@@ -37,8 +37,7 @@ export function createHourBars(
   { t, formatters, mode }: BarFormat,
 ): ChartBar[] {
   return repsByHour.map((value, hour) => {
-    // Spanish formats an hour as a bare number, so its string adds the unit.
-    const title = t('stats.hour', { hour: formatters.formatHour(hour) });
+    const title = formatters.formatHour(hour);
     return {
       key: String(hour),
       value,
