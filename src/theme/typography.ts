@@ -130,7 +130,6 @@ export function createTextStyle(
     return {
       fontSize,
       fontWeight: SYSTEM_FONT_WEIGHTS[weight],
-      letterSpacing: 0,
       lineHeight: Math.max(
         lineHeight,
         Math.round(fontSize * SYSTEM_FONT_MIN_LINE_HEIGHT_RATIO),
