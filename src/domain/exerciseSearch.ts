@@ -5,7 +5,7 @@ export interface SearchEntry {
   name: string;
   /** Absent for a custom exercise. */
   englishName?: string;
-  /** Other names to match, ranked after every match on `name` or `englishName`. */
+  /** Other names to match. */
   aliases?: readonly string[];
 }
 
@@ -34,8 +34,8 @@ const MATCH_RANK = {
 
 /** Lists an English match after local matches of the same rank. */
 const ENGLISH_RANK_PENALTY = 0.5;
-/** Lists the best alias match after the worst name match. */
-const ALIAS_RANK_PENALTY = MATCH_RANK.separateWords + 1;
+/** Lists an alias match after name matches of the same rank. */
+const ALIAS_RANK_PENALTY = 0.75;
 
 const TEXT_WITHOUT_JAMO = /[^ㄱ-ㅣ]+/g;
 /** Excludes the Japanese voicing marks, U+3099 and U+309A. */

@@ -158,15 +158,15 @@ describe('aliases', () => {
     ).toEqual(['Pompes']);
   });
 
-  it('lists a whole alias after separate words of an English name', () => {
+  it('lists a whole alias before separate words of an English name', () => {
     const entries = [
       { name: 'Élévations latérales', aliases: ['Side raises'] },
       { name: 'Abductions de hanche', englishName: 'Side-lying leg raises' },
     ];
 
     expect(searchEntries(entries, 'side raises')).toEqual([
-      'Abductions de hanche',
       'Élévations latérales',
+      'Abductions de hanche',
     ]);
   });
 

@@ -1,8 +1,9 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { PLATE_THEME_IDS } from '../../../domain/unlockableIds';
+import { renderComponent } from '../../../test-utils/renderComponent';
 import { Barbell } from '../Barbell';
 
 const LOADED_STYLE = { opacity: 1, transform: [{ translateX: 0 }] };
@@ -39,26 +40,26 @@ describe('Barbell', () => {
   ])(
     'draws plateCount %i of %i sets as %i pairs',
     (plateCount, setCount, expectedCount) => {
-      render(createBarbell(plateCount, { setCount }));
+      renderComponent(createBarbell(plateCount, { setCount }));
 
       expect(queryPlates()).toHaveLength(expectedCount);
     },
   );
 
   it.each(PLATE_THEME_IDS)('draws %s plates', plateThemeId => {
-    render(createBarbell(2, { plateThemeId }));
+    renderComponent(createBarbell(2, { plateThemeId }));
 
     expect(queryPlates()).toHaveLength(2);
   });
 
   it('does not animate on the first render', () => {
-    render(createBarbell(1));
+    renderComponent(createBarbell(1));
 
     expect(getAnimatedStyle(queryPlates()[0])).toMatchObject(LOADED_STYLE);
   });
 
   it('slides a new plate on from the end of the bar', async () => {
-    render(createBarbell(0));
+    renderComponent(createBarbell(0));
     screen.rerender(createBarbell(1));
     const [plate] = queryPlates();
     expect(getAnimatedStyle(plate).transform).toEqual([{ translateX: 82 }]);
@@ -69,7 +70,7 @@ describe('Barbell', () => {
   });
 
   it('staggers plates that are added together', async () => {
-    render(createBarbell(0));
+    renderComponent(createBarbell(0));
     screen.rerender(createBarbell(5));
 
     await advanceTimers(160);
@@ -80,14 +81,14 @@ describe('Barbell', () => {
   });
 
   it('stops counting a plate as soon as it is removed', () => {
-    render(createBarbell(3));
+    renderComponent(createBarbell(3));
     screen.rerender(createBarbell(2));
 
     expect(queryPlates()).toHaveLength(2);
   });
 
   it('slides a removed plate off the end of the bar', async () => {
-    render(createBarbell(1));
+    renderComponent(createBarbell(1));
     const [plate] = queryPlates();
     screen.rerender(createBarbell(0));
 
@@ -100,7 +101,7 @@ describe('Barbell', () => {
   });
 
   it('reloads a plate that is added while it slides off', async () => {
-    render(createBarbell(1));
+    renderComponent(createBarbell(1));
     screen.rerender(createBarbell(0));
     await advanceTimers(90);
     screen.rerender(createBarbell(1));
@@ -114,7 +115,7 @@ describe('Barbell', () => {
     jest
       .mocked(AccessibilityInfo.isReduceMotionEnabled)
       .mockResolvedValueOnce(true);
-    render(createBarbell(0));
+    renderComponent(createBarbell(0));
     await advanceTimers(0);
     screen.rerender(createBarbell(1));
 

@@ -1,7 +1,8 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createRef, Profiler } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
+import { renderComponent } from '../../../test-utils/renderComponent';
 import { TouchEffectLayer } from '../TouchEffectLayer';
 
 const HIDDEN = { includeHiddenElements: true };
@@ -22,7 +23,7 @@ async function renderLayer(effectId) {
       <TouchEffectLayer ref={ref} effectId={id} />
     </Profiler>
   );
-  render(createLayer(effectId));
+  renderComponent(createLayer(effectId));
   await advanceClock(50);
   return {
     onRender,
