@@ -160,12 +160,15 @@ export function MyGymScreen(): ReactElement {
         {mascot}
         <View
           style={[
-            styles.controls,
+            styles.stickyHeader,
             isPreviewSticky && { backgroundColor: colors.background },
           ]}
         >
-          {sectionControl}
-          {preview}
+          {/* A sticky child's style moves to a wrapper, where `gap` would have no effect. */}
+          <View style={styles.controls}>
+            {sectionControl}
+            {preview}
+          </View>
         </View>
         {grid}
       </ScrollContent>
@@ -175,5 +178,6 @@ export function MyGymScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   gridPane: { paddingTop: spacing.xl },
-  controls: { gap: spacing.cardGap, borderRadius: radii.card },
+  stickyHeader: { borderRadius: radii.card },
+  controls: { gap: spacing.cardGap },
 });
