@@ -5,11 +5,7 @@ import {
   BUILT_IN_EXERCISES,
   type BuiltInExercise,
 } from '../../src/data/catalog/builtInExercises';
-import {
-  findDemonstration,
-  findDemonstrationEntry,
-  hasAnimation,
-} from '../../src/data/demonstrations/findDemonstration';
+import { DEMONSTRATION_ENTRIES } from '../../src/data/demonstrations/findDemonstration';
 import { checkDemonstration } from '../../src/domain/figure/checks/checkDemonstration';
 import { solveKeyframes } from '../../src/domain/figure/solver/transitions';
 import { darkColors, lightColors } from '../../src/theme/colors';
@@ -86,10 +82,8 @@ async function renderContactSheets(): Promise<void> {
   const [name = 'all', ...otherSelectors] = positionals;
   const exercises = [name, ...otherSelectors].flatMap(selectExercises);
   const rows = exercises.flatMap(exercise => {
-    const entry = findDemonstrationEntry(exercise.id);
-    return entry && 'keyframes' in entry
-      ? { exercise, demonstration: entry }
-      : [];
+    const entry = DEMONSTRATION_ENTRIES[exercise.id];
+    return 'keyframes' in entry ? { exercise, demonstration: entry } : [];
   });
 
   const failures = rows.flatMap(listFailures);
@@ -97,19 +91,14 @@ async function renderContactSheets(): Promise<void> {
     rows.forEach(printJoints);
   }
   const paths = await writeSheets(rows, name, values.theme);
-  const missingIds = exercises
-    .map(({ id }) => id)
-    .filter(id => !findDemonstration(id));
-  const animatedCount = rows.filter(row =>
-    hasAnimation(row.exercise.id),
+  const skippingCount = rows.filter(
+    row => row.demonstration.skippedChecks,
   ).length;
-  const sharedCount = exercises.length - rows.length - missingIds.length;
   console.log(
     [
       ...paths,
       ...failures,
-      `Missing (${missingIds.length}): ${missingIds.join(' ')}`,
-      `Animated: ${animatedCount}, still: ${rows.length - animatedCount}, shared: ${sharedCount}, check failures: ${failures.length}`,
+      `Animated: ${rows.length}, shared: ${exercises.length - rows.length}, with skipped checks: ${skippingCount}, check failures: ${failures.length}`,
     ].join('\n'),
   );
   process.exitCode = failures.length > 0 ? 1 : 0;

@@ -1,7 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { BuiltInExerciseId } from '../../data/catalog/builtInExercises';
 import {
-  findDemonstration,
+  getDemonstration,
   getExerciseAppearance,
 } from '../../data/demonstrations/findDemonstration';
 import type { ExerciseCategory } from '../../domain/exercise';
@@ -10,30 +11,27 @@ import { StillFigures } from './StillFigures';
 import { useIsDemonstrationAnimated } from './useIsDemonstrationAnimated';
 
 interface ExerciseDemonstrationProps {
-  exerciseId: string;
+  exerciseId: BuiltInExerciseId;
   category: ExerciseCategory;
   isPlaying: boolean;
   height: number;
   accessibilityLabel: string;
 }
 
-/** Fills its parent's width. Renders nothing for an exercise without a demonstration. */
+/** Fills its parent's width. */
 export function ExerciseDemonstration({
   exerciseId,
   category,
   isPlaying,
   height,
   accessibilityLabel,
-}: ExerciseDemonstrationProps): ReactElement | null {
+}: ExerciseDemonstrationProps): ReactElement {
   const isAnimated = useIsDemonstrationAnimated(exerciseId);
   const appearance = useMemo(
     () => getExerciseAppearance(exerciseId, category),
     [exerciseId, category],
   );
-  const demonstration = findDemonstration(exerciseId);
-  if (!demonstration) {
-    return null;
-  }
+  const demonstration = getDemonstration(exerciseId);
   return (
     <View
       accessible

@@ -11,7 +11,7 @@ interface ExerciseThumbnailProps {
   size: number;
 }
 
-/** Decorative. Renders nothing for an exercise without a demonstration. */
+/** Decorative. Renders nothing for a custom exercise. */
 export const ExerciseThumbnail = memo(function ExerciseThumbnailView({
   exerciseId,
   category,

@@ -9,6 +9,8 @@ interface SharedDemonstration {
 
 export type DemonstrationEntry = Demonstration | SharedDemonstration;
 
-export type CategoryDemonstrations<Category extends ExerciseCategory> = Partial<
-  Record<BuiltInExerciseId<Category>, DemonstrationEntry>
+/** Requires an entry for every exercise in `Category`. */
+export type CategoryDemonstrations<Category extends ExerciseCategory> = Record<
+  BuiltInExerciseId<Category>,
+  DemonstrationEntry
 >;

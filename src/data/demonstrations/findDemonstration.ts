@@ -4,6 +4,7 @@ import {
   type Appearance,
 } from '../../domain/figure/artwork/appearance';
 import type { Demonstration } from '../../domain/figure/demonstration';
+import { darkColors } from '../../theme/colors';
 import {
   BUILT_IN_EXERCISES,
   findBuiltInExercise,
@@ -18,39 +19,33 @@ import { RUNNING_DEMONSTRATIONS } from './running';
 import { UPPER_BODY_DEMONSTRATIONS } from './upperBody';
 import { WEIGHTS_DEMONSTRATIONS } from './weights';
 import { YOGA_DEMONSTRATIONS } from './yoga';
-import { darkColors } from '../../theme/colors';
 
-const ENTRIES_BY_CATEGORY: Record<
-  ExerciseCategory,
-  Partial<Record<BuiltInExerciseId, DemonstrationEntry>>
+export const DEMONSTRATION_ENTRIES: Record<
+  BuiltInExerciseId,
+  DemonstrationEntry
 > = {
-  upperBody: UPPER_BODY_DEMONSTRATIONS,
-  lowerBody: LOWER_BODY_DEMONSTRATIONS,
-  core: CORE_DEMONSTRATIONS,
-  cardio: CARDIO_DEMONSTRATIONS,
-  pilates: PILATES_DEMONSTRATIONS,
-  yoga: YOGA_DEMONSTRATIONS,
-  weights: WEIGHTS_DEMONSTRATIONS,
-  running: RUNNING_DEMONSTRATIONS,
+  ...UPPER_BODY_DEMONSTRATIONS,
+  ...LOWER_BODY_DEMONSTRATIONS,
+  ...CORE_DEMONSTRATIONS,
+  ...CARDIO_DEMONSTRATIONS,
+  ...PILATES_DEMONSTRATIONS,
+  ...YOGA_DEMONSTRATIONS,
+  ...WEIGHTS_DEMONSTRATIONS,
+  ...RUNNING_DEMONSTRATIONS,
 };
 
-export function findDemonstrationEntry(
-  exerciseId: string,
-): DemonstrationEntry | undefined {
-  const exercise = findBuiltInExercise(exerciseId);
-  return exercise && ENTRIES_BY_CATEGORY[exercise.category][exercise.id];
+/** Resolves a shared entry. */
+export function getDemonstration(exerciseId: BuiltInExerciseId): Demonstration {
+  const entry = DEMONSTRATION_ENTRIES[exerciseId];
+  return 'sameAs' in entry ? getDemonstration(entry.sameAs) : entry;
 }
 
-/** Resolves a shared entry. A custom exercise has no demonstration. */
+/** Undefined for a custom exercise. */
 export function findDemonstration(
   exerciseId: string,
 ): Demonstration | undefined {
-  const entry = findDemonstrationEntry(exerciseId);
-  return entry && 'sameAs' in entry ? findDemonstration(entry.sameAs) : entry;
-}
-
-export function hasAnimation(exerciseId: string): boolean {
-  return (findDemonstration(exerciseId)?.keyframes.length ?? 0) > 1;
+  const exercise = findBuiltInExercise(exerciseId);
+  return exercise && getDemonstration(exercise.id);
 }
 
 /** The top has the bright category colour in both themes: the light theme's is darkened for text. */

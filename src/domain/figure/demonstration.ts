@@ -94,28 +94,27 @@ export interface CameraAngles {
   pitch?: number;
 }
 
-export type SkippableCheck =
-  'sliding' | 'support' | 'shoulderLimit' | 'wristLimit' | 'ankleLimit';
+export type SkippableCheck = 'sliding' | 'support';
 
 /** The pose format. docs/figure.md is its reference. */
 export interface Demonstration {
-  /** A single keyframe makes a still. */
   keyframes: readonly Keyframe[];
   /** Returns through the keyframes in reverse, instead of from the last to the first. */
   isReversing?: boolean;
-  /** Repeats the movement with left and right swapped. */
+  /** Repeats the movement with left and right swapped, also in `backParts` and `frontParts`. */
   isAlternating?: boolean;
   /** The keyframe of the thumbnail and the end pose. Defaults to the last. */
   keyPoseIndex?: number;
   view?: 'side' | 'front' | 'back' | 'top' | CameraAngles;
   ground?: 'floor' | 'mat' | 'none';
   equipment?: readonly EquipmentItem[];
-  fists?: 'both' | 'right' | 'left';
+  fists?: 'both' | 'right';
   /** Overrides the category's footwear. */
   isBarefoot?: boolean;
   /** Parts drawn behind all others, from back to front. */
   backParts?: readonly BodyPart[];
   /** Parts drawn over all others, from back to front. */
   frontParts?: readonly BodyPart[];
-  skippedChecks?: readonly SkippableCheck[];
+  /** Each value is the reason that the movement cannot pass the check. */
+  skippedChecks?: Partial<Record<SkippableCheck, string>>;
 }

@@ -51,17 +51,17 @@ export function drawStills(
   return pictures.map(picture => ({ ...picture, bounds }));
 }
 
-/** The start and end poses, or the only pose of a still. */
+/** Keyframe 0 and the key pose, or the last keyframe where `keyPoseIndex` is 0. */
 export function drawStartAndEnd(
   demonstration: Demonstration,
   appearance: Appearance,
 ): Picture[] {
   const endIndex =
     getKeyPoseIndex(demonstration) || demonstration.keyframes.length - 1;
-  return drawStills(demonstration, appearance, endIndex ? [0, endIndex] : [0]);
+  return drawStills(demonstration, appearance, [0, endIndex]);
 }
 
-/** The key pose alone, without the details that a small picture cannot show. */
+/** The key pose alone. It omits the ground, which would shrink the figure, and fine details. */
 export function drawThumbnail(
   demonstration: Demonstration,
   appearance: Appearance,
@@ -69,7 +69,11 @@ export function drawThumbnail(
   const index = getKeyPoseIndex(demonstration);
   const keyframe = getCyclicElement(demonstration.keyframes, index);
   const skeleton = solveSkeleton(resolveKeyframe(demonstration, keyframe));
-  const scene = createScene(demonstration, appearance, [skeleton]);
+  // From above, only the mat shows that the figure is lying down.
+  const ground = demonstration.view === 'top' ? demonstration.ground : 'none';
+  const scene = createScene({ ...demonstration, ground }, appearance, [
+    skeleton,
+  ]);
   const loopFraction = index / demonstration.keyframes.length;
   return createPicture(
     flattenSprites(drawFrame(scene, skeleton, loopFraction), false),

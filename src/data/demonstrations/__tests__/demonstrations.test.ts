@@ -1,8 +1,8 @@
 import { checkDemonstration } from '../../../domain/figure/checks/checkDemonstration';
 import { BUILT_IN_EXERCISES } from '../../catalog/builtInExercises';
 import {
+  DEMONSTRATION_ENTRIES,
   findDemonstration,
-  findDemonstrationEntry,
   getExerciseAppearance,
 } from '../findDemonstration';
 import { findThumbnail } from '../findThumbnail';
@@ -10,14 +10,18 @@ import { findThumbnail } from '../findThumbnail';
 const entries = BUILT_IN_EXERCISES.map(({ id, category }) => ({
   id,
   category,
-  entry: findDemonstrationEntry(id),
+  entry: DEMONSTRATION_ENTRIES[id],
 }));
 
 describe.each(entries.filter(({ entry }) => entry?.keyframes))(
   '$id',
   ({ id, category, entry }) => {
-    it('passes every check', () => {
+    it('passes every check that it does not skip', () => {
       expect(checkDemonstration(entry)).toEqual([]);
+    });
+
+    it('has at least two keyframes', () => {
+      expect(entry.keyframes.length).toBeGreaterThanOrEqual(2);
     });
 
     it('has a keyframe at its keyPoseIndex', () => {
@@ -32,12 +36,29 @@ describe.each(entries.filter(({ entry }) => entry?.keyframes))(
   },
 );
 
+describe('skippedChecks', () => {
+  it.each(entries.filter(({ entry }) => entry?.skippedChecks))(
+    'of $id lists only checks that fail',
+    ({ entry }) => {
+      const violations = checkDemonstration({ ...entry, skippedChecks: {} });
+
+      expect(new Set(violations.map(({ check }) => check))).toEqual(
+        new Set(Object.keys(entry.skippedChecks)),
+      );
+    },
+  );
+});
+
 describe('findDemonstration', () => {
+  it('has an entry for every built-in exercise', () => {
+    expect(entries.filter(({ entry }) => !entry)).toEqual([]);
+  });
+
   it.each(entries.filter(({ entry }) => entry?.sameAs))(
     'resolves $id in one step to the demonstration that it shares',
     ({ id, entry }) => {
       expect(findDemonstration(id).keyframes).toBe(
-        findDemonstrationEntry(entry.sameAs).keyframes,
+        DEMONSTRATION_ENTRIES[entry.sameAs].keyframes,
       );
     },
   );

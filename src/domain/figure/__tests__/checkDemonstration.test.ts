@@ -89,7 +89,10 @@ describe('checkDemonstration', () => {
 
   it('omits a skipped check', () => {
     expect(
-      listFailedChecks({ keyframes: SLIDE, skippedChecks: ['sliding'] }),
+      listFailedChecks({
+        keyframes: SLIDE,
+        skippedChecks: { sliding: 'The feet are on sliders.' },
+      }),
     ).toEqual([]);
   });
 });

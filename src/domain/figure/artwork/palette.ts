@@ -79,7 +79,7 @@ export function createPalette(
     hair: complexion.hair,
     top: darkenColor(topColor, shadow),
     bottom: darkenColor('#5C6886', shadow),
-    shoe: darkenColor('#CDD3DF', shadow),
-    sole: darkenColor('#8790A3', shadow),
+    shoe: darkenColor('#A2ACC1', shadow),
+    sole: darkenColor('#68728A', shadow),
   };
 }

@@ -135,14 +135,11 @@ function getExcess({ value, range }: Measurement): number {
 }
 
 function isSkipped(demonstration: Demonstration, check: CheckName): boolean {
-  const { equipment = [], skippedChecks = [] } = demonstration;
+  const { equipment = [], skippedChecks = {} } = demonstration;
   const isHanging = equipment.some(
     ({ type }) => type === 'pullUpBar' || type === 'dipBars',
   );
-  return (
-    skippedChecks.some(skippedCheck => skippedCheck === check) ||
-    (check === 'support' && isHanging)
-  );
+  return check in skippedChecks || (check === 'support' && isHanging);
 }
 
 /** The worst violation of each check by each joint over one loop. */

@@ -6,9 +6,12 @@ export type CheckName =
   | 'reach'
   | 'discontinuity'
   | 'trunkLimit'
+  | 'shoulderLimit'
   | 'elbowLimit'
+  | 'wristLimit'
   | 'hipLimit'
-  | 'kneeLimit';
+  | 'kneeLimit'
+  | 'ankleLimit';
 
 /** Inclusive. */
 export type Range = readonly [minimum: number, maximum: number];

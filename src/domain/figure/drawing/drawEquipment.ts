@@ -4,9 +4,10 @@ import type {
   Layer,
 } from '../equipment/equipmentItem';
 import { toRadians } from '../geometry/angles';
-import { ARMS, type Limb } from '../solver/anatomy';
+import { ARMS } from '../solver/anatomy';
+import { isFist } from '../solver/keyframes';
 import type { Skeleton } from '../solver/solveSkeleton';
-import { resolveAnchor } from '../equipment/anchors';
+import { drawHand } from './drawExtremities';
 import {
   drawBarbell,
   drawDumbbell,
@@ -19,17 +20,12 @@ import type { Sprite } from './sprite';
 
 type LayeredSprites = readonly [layer: Layer, sprites: Sprite[]];
 
-function getNearArm(scene: Scene): Limb {
-  return scene.profileSign < 0 ? ARMS[1] : ARMS[0];
-}
+/** The layer of an item in both hands: over the body and behind the near arm. */
+const GRIP_LAYER = 'rightUpperArm';
 
-/** The layer of an item in both hands: behind each hand that shows, and over the body. */
-function getGripLayer(scene: Scene): Layer {
-  if (scene.profileSign !== 0) {
-    return getNearArm(scene).upperPart;
-  }
-  const forearms = ARMS.map(arm => arm.lowerPart);
-  return scene.partOrder.find(part => forearms.includes(part)) ?? 'front';
+/** A second copy of the far hand, which closes over a bar that covers its arm. */
+function drawFarHand(scene: Scene, skeleton: Skeleton): Sprite {
+  return drawHand(scene, skeleton, ARMS[1]);
 }
 
 function layerDumbbells(
@@ -37,22 +33,15 @@ function layerDumbbells(
   skeleton: Skeleton,
   item: Dumbbells,
 ): LayeredSprites[] {
-  const { heldBy, layer } = item;
-  const isShared = heldBy === 'shared';
-  const arms = isShared
-    ? [getNearArm(scene)]
-    : ARMS.filter(arm => !heldBy || arm.side === heldBy);
+  const arms = ARMS.filter(arm => isFist(skeleton.pose, arm));
   return arms.flatMap((arm): LayeredSprites[] => {
-    const grip = resolveAnchor(skeleton, {
-      joint: isShared ? 'hands' : arm.name,
-      isRotating: true,
-    });
+    const grip = skeleton.joints[arm.name];
     const { farPlate, handle, nearPlate } = drawDumbbell(scene, grip, item);
     const overHand =
       scene.partOrder[scene.partOrder.indexOf(arm.lowerPart) + 1] ?? 'front';
     return [
-      [layer ?? arm.lowerPart, [handle, ...farPlate]],
-      [layer ?? overHand, nearPlate],
+      [arm.lowerPart, [handle, ...farPlate]],
+      [overHand, nearPlate],
     ];
   });
 }
@@ -66,10 +55,11 @@ export function drawEquipmentItem(
 ): LayeredSprites[] {
   const oscillation = Math.cos(toRadians(loopFraction * 360));
   switch (item.type) {
-    case 'bar':
-      return [
-        [item.layer ?? 'back', [drawBar(scene, skeleton, item, oscillation)]],
-      ];
+    case 'bar': {
+      const bar = drawBar(scene, skeleton, item, oscillation);
+      const hands = item.isGripped ? [drawFarHand(scene, skeleton)] : [];
+      return [[item.layer ?? 'back', [bar, ...hands]]];
+    }
     case 'disc':
       return [[item.layer ?? 'back', [drawDisc(scene, skeleton, item)]]];
     case 'polygon':
@@ -79,9 +69,7 @@ export function drawEquipmentItem(
     case 'jumpRope':
       return [['back', [drawJumpRope(scene, skeleton, oscillation)]]];
     case 'kettlebell':
-      return [
-        [item.layer ?? getGripLayer(scene), [drawKettlebell(scene, skeleton)]],
-      ];
+      return [[GRIP_LAYER, [drawKettlebell(scene, skeleton)]]];
     case 'dumbbells':
       return layerDumbbells(scene, skeleton, item);
     case 'barbell': {
@@ -91,8 +79,8 @@ export function drawEquipmentItem(
         item,
       );
       return [
-        [item.layer ?? getGripLayer(scene), [handle]],
-        [scene.profileSign === 0 ? 'front' : 'back', farPlate],
+        [item.layer ?? GRIP_LAYER, [handle, drawFarHand(scene, skeleton)]],
+        ['back', farPlate],
         ['front', nearPlate],
       ];
     }

@@ -1,4 +1,5 @@
 import type { Layer } from '../equipment/equipmentItem';
+import { getCyclicElement } from '../geometry/arrays';
 import { LIMBS } from '../solver/anatomy';
 import type { Skeleton } from '../solver/solveSkeleton';
 import { drawEquipmentItem } from './drawEquipment';
@@ -29,6 +30,20 @@ export function drawFrame(
     addSprites(limb.lowerPart, drawLowerLimb(scene, skeleton, limb));
   }
 
-  const layers: Layer[] = ['back', ...scene.partOrder, 'front'];
-  return layers.flatMap(layer => spritesByLayer[layer] ?? []);
+  const listSprites = (layer: Layer, isHidden = false): Sprite[] =>
+    (spritesByLayer[layer] ?? []).map(sprite =>
+      isHidden ? { ...sprite, isHidden } : sprite,
+    );
+  // Every frame lists the same sprites, so an index whose part changes lists both and hides one.
+  const isSecondHalf = loopFraction >= 0.5;
+  const partSprites = scene.partOrder.flatMap((part, index) => {
+    const secondHalfPart = getCyclicElement(scene.secondHalfPartOrder, index);
+    return part === secondHalfPart
+      ? listSprites(part)
+      : [
+          ...listSprites(part, isSecondHalf),
+          ...listSprites(secondHalfPart, !isSecondHalf),
+        ];
+  });
+  return [...listSprites('back'), ...partSprites, ...listSprites('front')];
 }

@@ -36,11 +36,7 @@ interface WeightSprites {
 
 const DUMBBELL_SIZE = { halfLength: 15.5, plateOffset: 10, plateRadius: 7.5 };
 const PLATE_HALF_THICKNESS = 3.4;
-const WORLD_AXES = {
-  x: WORLD_BASIS.forward,
-  y: WORLD_BASIS.up,
-  z: WORLD_BASIS.right,
-};
+const WORLD_AXES = { x: WORLD_BASIS.forward, z: WORLD_BASIS.right };
 const ROPE_SIZE = { halfWidth: 36, height: 100 };
 
 /** A cylinder: its rear face, its side and its front face. `axis` is projected and points at the viewer. */
@@ -127,17 +123,21 @@ function drawWeight(
       plateRadius,
       isTranslucent,
     );
+  const drawShaft = (start: number, end: number): Sprite => ({
+    transform: createTransform(center, getAngle(x, y), Math.hypot(x, y)),
+    createShapes: () => [
+      {
+        outline: createRoundedStrip(start, end, 1.6),
+        color: getMaterialColor('metal', scene.palette),
+      },
+    ],
+  });
   return {
-    farPlate: drawPlateAt(-plateOffset, false),
-    handle: {
-      transform: createTransform(center, getAngle(x, y), Math.hypot(x, y)),
-      createShapes: () => [
-        {
-          outline: createRoundedStrip(-halfLength, halfLength, 1.6),
-          color: getMaterialColor('metal', scene.palette),
-        },
-      ],
-    },
+    farPlate: [
+      drawShaft(-halfLength, -plateOffset),
+      ...drawPlateAt(-plateOffset, false),
+    ],
+    handle: drawShaft(PLATE_HALF_THICKNESS - plateOffset, halfLength),
     nearPlate: drawPlateAt(plateOffset, hidesFigure),
   };
 }
@@ -145,9 +145,9 @@ function drawWeight(
 export function drawBarbell(
   scene: Scene,
   skeleton: Skeleton,
-  { at = { joint: 'hands' }, plateRadius = 22.5 }: Barbell,
+  { plateRadius = 22.5 }: Barbell,
 ): WeightSprites {
-  const { position } = resolveAnchor(skeleton, at);
+  const { position } = resolveAnchor(skeleton, { joint: 'hands' });
   return drawWeight(scene, position, WORLD_AXES.z, {
     halfLength: 62,
     plateOffset: 50,

@@ -1,8 +1,7 @@
 import type { TorsoRow } from '../artwork/bodyStyles';
 import { shadeSkin } from '../artwork/palette';
-import { getArcsine, toRadians } from '../geometry/angles';
+import { getAngle, getArcsine, toRadians } from '../geometry/angles';
 import { getCyclicElement } from '../geometry/arrays';
-import { createEllipse } from '../geometry/outlines';
 import { addVector } from '../geometry/vectors';
 import { NECK_LENGTH, SPINE_FRACTIONS, SPINE_LENGTH } from '../solver/anatomy';
 import type { Bone, Trunk } from '../solver/solveTrunk';
@@ -10,19 +9,31 @@ import { createBoneOutline, getRadius, type Section } from './boneOutlines';
 import { projectVector, type Scene } from './scene';
 import {
   createSpanTransform,
-  createTransform,
   getCrossComponent,
   type Sprite,
+  type Transform,
 } from './sprite';
+import { createTorsoSilhouette } from './torsoSilhouette';
 
-/** A segment has one picture per step of rotation, and is scaled to the widths between. */
+interface Segment {
+  rows: readonly TorsoRow[];
+  startFraction: number;
+  endFraction: number;
+  color: string;
+  span: Transform;
+  /** The component of the body's front along the sprite's y axis. */
+  facing: number;
+}
+
+/** A flat segment has one picture per step of rotation, and is scaled to the widths between. */
 const AZIMUTH_STEP = 30;
 /** Overlaps the next segment, so that a bend opens no gap. */
 const CAP_LENGTH = 7;
-const CROSS_SECTION_RADIUS = 15;
-const CROSS_SECTION_THRESHOLD = 0.45;
+/** Degrees out of the picture plane. */
+const MAXIMUM_FLAT_TILT = 23;
+/** A foreshortened segment has one picture per step of tilt and of azimuth. */
+const SILHOUETTE_STEP = 15;
 
-/** `facing` is the component of the body's front along the sprite's y axis. */
 function getSection(row: TorsoRow, facing: number, start: number): Section {
   const side = row[3] * Math.sqrt(Math.max(0, 1 - facing ** 2));
   const front = Math.hypot(row[1] * facing, side);
@@ -43,61 +54,85 @@ function getSegmentRows(scene: Scene, index: number): readonly TorsoRow[] {
     : topRows.filter(row => row[0] >= start && (row[0] <= end || end === 1));
 }
 
-function drawSegment(scene: Scene, bone: Bone, index: number): Sprite[] {
-  const startFraction = getCyclicElement(SPINE_FRACTIONS, index);
-  const endFraction = getCyclicElement(SPINE_FRACTIONS, index + 1);
-  const rows = getSegmentRows(scene, index);
-  const color = index === 0 ? scene.palette.bottom : scene.palette.top;
-  const end = projectVector(scene, bone.end);
-  const span = createSpanTransform(
-    projectVector(scene, bone.start),
-    end,
-    (endFraction - startFraction) * SPINE_LENGTH,
-  );
-
-  const forward = projectVector(scene, bone.basis.forward);
-  const facing = getCrossComponent(forward, span.angle);
+/** Its outline follows the body's curves, which a convex silhouette cannot. */
+function drawFlatSegment(
+  { rows, startFraction, endFraction, color, span, facing }: Segment,
+  hasStartCap: boolean,
+): Sprite {
   const variant = Math.round(getArcsine(facing) / AZIMUTH_STEP);
   const drawnFacing = Math.sin(toRadians(variant * AZIMUTH_STEP));
   const endRow =
     rows.find(row => row[0] === endFraction) ?? getCyclicElement(rows, -1);
   const getEndRadius = (rowFacing: number): number =>
     getRadius(getSection(endRow, rowFacing, 0));
-
-  // A segment that points at the viewer shows its cross-section.
-  const tilt = Math.abs(projectVector(scene, bone.basis.up)[2]);
-  const depthRadius = getEndRadius(Math.sqrt(Math.max(0, 1 - facing ** 2)));
-  return [
-    {
-      transform: {
-        ...span,
-        scaleY: getEndRadius(facing) / getEndRadius(drawnFacing),
+  return {
+    transform: {
+      ...span,
+      scaleY: getEndRadius(facing) / getEndRadius(drawnFacing),
+    },
+    variant,
+    createShapes: () => [
+      {
+        outline: createBoneOutline(
+          rows.map(row => getSection(row, drawnFacing, startFraction)),
+          hasStartCap ? CAP_LENGTH : 0,
+          endFraction < 1 ? CAP_LENGTH : 0,
+        ),
+        color,
       },
-      variant,
-      createShapes: () => [
-        {
-          outline: createBoneOutline(
-            rows.map(row => getSection(row, drawnFacing, startFraction)),
-            index > 1 ? CAP_LENGTH : 0,
-            endFraction < 1 ? CAP_LENGTH : 0,
-          ),
-          color,
-        },
-      ],
-    },
-    {
-      transform: createTransform(
-        end,
-        span.angle,
-        (depthRadius * tilt) / CROSS_SECTION_RADIUS,
-        getEndRadius(facing) / CROSS_SECTION_RADIUS,
-      ),
-      isHidden: tilt < CROSS_SECTION_THRESHOLD,
-      createShapes: () => [
-        { outline: createEllipse(0, 0, CROSS_SECTION_RADIUS), color },
-      ],
-    },
-  ];
+    ],
+  };
+}
+
+function drawForeshortenedSegment(
+  { rows, startFraction, color, span, facing }: Segment,
+  tilt: number,
+  forwardDepth: number,
+): Sprite {
+  const roundAngle = (angle: number): number =>
+    Math.round(angle / SILHOUETTE_STEP) * SILHOUETTE_STEP;
+  const drawnTilt = roundAngle(tilt);
+  const drawnAzimuth = roundAngle(
+    getAngle(facing * Math.cos(toRadians(tilt)), forwardDepth),
+  );
+  return {
+    transform: { ...span, scaleX: 1 },
+    variant: `${drawnTilt} ${drawnAzimuth}`,
+    createShapes: () => [
+      {
+        outline: createTorsoSilhouette(
+          rows,
+          startFraction,
+          drawnTilt,
+          drawnAzimuth,
+        ),
+        color,
+      },
+    ],
+  };
+}
+
+function drawSegment(scene: Scene, bone: Bone, index: number): Sprite {
+  const startFraction = getCyclicElement(SPINE_FRACTIONS, index);
+  const endFraction = getCyclicElement(SPINE_FRACTIONS, index + 1);
+  const span = createSpanTransform(
+    projectVector(scene, bone.start),
+    projectVector(scene, bone.end),
+    (endFraction - startFraction) * SPINE_LENGTH,
+  );
+  const forward = projectVector(scene, bone.basis.forward);
+  const segment: Segment = {
+    rows: getSegmentRows(scene, index),
+    startFraction,
+    endFraction,
+    color: index === 0 ? scene.palette.bottom : scene.palette.top,
+    span,
+    facing: getCrossComponent(forward, span.angle),
+  };
+  const tilt = getArcsine(projectVector(scene, bone.basis.up)[2]);
+  return Math.abs(tilt) < MAXIMUM_FLAT_TILT
+    ? drawFlatSegment(segment, index > 1)
+    : drawForeshortenedSegment(segment, tilt, forward[2]);
 }
 
 function drawNeck(scene: Scene, neck: Bone): Sprite {
@@ -122,11 +157,14 @@ function drawNeck(scene: Scene, neck: Bone): Sprite {
 }
 
 export function drawTorso(scene: Scene, trunk: Trunk): Sprite[] {
-  const segments = trunk.spine.flatMap((bone, index) => {
+  const segments = trunk.spine.map((bone, index) => {
     const lift = index === trunk.spine.length - 1 ? trunk.shrug * 0.6 : 0;
     const end = addVector(bone.end, bone.basis.up, lift);
     return drawSegment(scene, { ...bone, end }, index);
   });
+  if (scene.isTorsoReceding) {
+    segments.reverse();
+  }
   const neck = drawNeck(scene, trunk.neck);
   // From the front, the round base of the neck forms the neckline.
   return scene.isFacingViewer ? [...segments, neck] : [neck, ...segments];

@@ -19,6 +19,7 @@ import {
   type JointName,
   type Limb,
 } from '../solver/anatomy';
+import { mirrorName } from '../solver/keyframes';
 import type { Skeleton } from '../solver/solveSkeleton';
 
 /** Everything about a picture that stays the same in all of its frames. */
@@ -31,8 +32,12 @@ export interface Scene {
   /** 1 or -1 when the figure shows its right or left side, and 0 otherwise. */
   profileSign: number;
   isFacingViewer: boolean;
+  /** The pelvis is nearer than the chest, and covers it. */
+  isTorsoReceding: boolean;
   /** From back to front. */
   partOrder: BodyPart[];
+  /** Replaces `partOrder` in the second half of the loop. It differs only with `isAlternating`. */
+  secondHalfPartOrder: BodyPart[];
   equipment: DrawableItem[];
   solids: Solid[];
 }
@@ -97,6 +102,17 @@ function sortParts(
     .flatMap(group => group.parts);
 }
 
+function overrideOrder(
+  parts: readonly BodyPart[],
+  backParts: readonly BodyPart[],
+  frontParts: readonly BodyPart[],
+): BodyPart[] {
+  const middleParts = parts.filter(
+    part => !backParts.includes(part) && !frontParts.includes(part),
+  );
+  return [...backParts, ...middleParts, ...frontParts];
+}
+
 /** `skeletons` are the poses that the ground and the drawing order must suit. */
 export function createScene(
   demonstration: Demonstration,
@@ -125,7 +141,8 @@ export function createScene(
   const sortedParts = sortParts(
     joint => getMeanDepth(({ joints }) => joints[joint].position),
     Math.abs(rightDepth),
-  ).filter(part => !backParts.includes(part) && !frontParts.includes(part));
+  );
+  const partOrder = overrideOrder(sortedParts, backParts, frontParts);
 
   return {
     camera,
@@ -141,7 +158,15 @@ export function createScene(
     profileSign,
     isFacingViewer:
       getMeanDepth(({ trunk }) => trunk.chest.basis.forward) > 0.5,
-    partOrder: [...backParts, ...sortedParts, ...frontParts],
+    isTorsoReceding: getMeanDepth(({ trunk }) => trunk.hip.basis.up) < -0.4,
+    partOrder,
+    secondHalfPartOrder: demonstration.isAlternating
+      ? overrideOrder(
+          sortedParts,
+          backParts.map(mirrorName),
+          frontParts.map(mirrorName),
+        )
+      : partOrder,
     equipment: expandEquipment(demonstration, skeletons),
     solids: listSolids(demonstration.equipment),
   };

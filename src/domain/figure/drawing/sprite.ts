@@ -29,7 +29,7 @@ export interface Transform {
 export interface Sprite {
   transform: Transform;
   /** Identifies the result of `createShapes` among this sprite's pictures. */
-  variant?: number;
+  variant?: number | string;
   isHidden?: boolean;
   createShapes: () => Shape[];
 }

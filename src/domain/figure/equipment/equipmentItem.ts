@@ -32,6 +32,8 @@ export interface Bar extends PrimitiveStyle {
   width?: number;
   /** Draws a wave of this amplitude, which inverts once per half loop. */
   waveAmplitude?: number;
+  /** The far hand covers the bar, whatever the layer of its arm. */
+  isGripped?: boolean;
 }
 
 export interface Disc extends PrimitiveStyle {
@@ -74,23 +76,20 @@ interface JumpRope {
 
 export interface Barbell {
   type: 'barbell';
-  at?: Anchor;
   plateRadius?: number;
   layer?: Layer;
 }
 
+/** One in each fist. */
 export interface Dumbbells {
   type: 'dumbbells';
-  /** `'shared'` is one dumbbell in both hands. Defaults to one in each. */
-  heldBy?: 'right' | 'left' | 'shared';
+
   /** The handle's direction: a world axis, or `'neutral'` for a hammer grip. Defaults to z. */
-  axis?: 'x' | 'y' | 'z' | 'neutral';
-  layer?: Layer;
+  axis?: 'x' | 'z' | 'neutral';
 }
 
 interface Kettlebell {
   type: 'kettlebell';
-  layer?: Layer;
 }
 
 /** `x` is the edge with the lowest x, and `z` the middle of its depth. */
@@ -103,6 +102,15 @@ export interface Platform {
   z?: number;
 }
 
+export interface PullUpBar {
+  type: 'pullUpBar';
+  x: number;
+  height: number;
+  /** The posts fade out above the floor, so that the viewport fits the figure. */
+  isCropped?: boolean;
+  layer?: Layer;
+}
+
 export type Furniture =
   | Platform
   /** The seat is 42 wide and 45 high, with its back at `x`. */
@@ -112,12 +120,15 @@ export type Furniture =
   | { type: 'stairs'; x: number; stepCount: number; rise: number; run: number }
   /** `x` is its face. It lies beyond `x` as seen from the origin. */
   | { type: 'wall'; x: number; height?: number }
-  | { type: 'pullUpBar'; x: number; height: number }
+  | PullUpBar
   | { type: 'dipBars'; x: number; height: number };
 
-export type Accessory =
-  | { type: 'band' | 'cable'; from: Anchor; to: Anchor; layer?: Layer }
-  | { type: 'ball'; at: Anchor; radius: number; layer?: Layer };
+export interface Accessory {
+  type: 'band' | 'cable';
+  from: Anchor;
+  to: Anchor;
+  layer?: Layer;
+}
 
 export type Primitive = Bar | Disc | Polygon | Rectangle;
 

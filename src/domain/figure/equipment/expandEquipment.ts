@@ -1,7 +1,8 @@
 import type { Demonstration } from '../demonstration';
+import { clampNumber } from '../geometry/angles';
 import { addLocalVector, pitchBasis, WORLD_BASIS } from '../geometry/basis';
 import { ORIGIN, toVector, type Vector } from '../geometry/vectors';
-import { LIMBS } from '../solver/anatomy';
+import { LIMBS, type JointName } from '../solver/anatomy';
 import { findWorldTarget } from '../solver/keyframes';
 import type { Skeleton } from '../solver/solveSkeleton';
 import { isJointAnchor } from './anchors';
@@ -14,6 +15,8 @@ import type {
 import { createBlock, expandFurniture } from './furniture';
 
 const GROUND_MARGIN = 20;
+const BODY_HALF_WIDTH = 12;
+const MAXIMUM_GROUNDED_JOINT_HEIGHT = 22;
 const MAXIMUM_BASE_HEIGHT = 6;
 const RECTANGLE_CORNERS = [
   [-0.5, -0.5],
@@ -24,8 +27,6 @@ const RECTANGLE_CORNERS = [
 
 function expandAccessory(item: Accessory): DrawableItem[] {
   switch (item.type) {
-    case 'ball':
-      return [{ ...item, type: 'disc', material: 'accent' }];
     case 'band':
       return [{ ...item, type: 'bar', width: 2.4, material: 'rubber' }];
     case 'cable':
@@ -46,7 +47,6 @@ function expandItem(item: EquipmentItem): DrawableItem[] {
       );
       return [{ ...item, type: 'polygon', points }];
     }
-    case 'ball':
     case 'band':
     case 'cable':
       return expandAccessory(item);
@@ -64,17 +64,26 @@ function expandItem(item: EquipmentItem): DrawableItem[] {
   }
 }
 
-/** Every joint, except that a free arm may reach past the sides of the ground. */
+/** Every joint, except that a raised joint or a free arm may pass the sides of the ground. */
 function listGroundedPoints({ pose, joints }: Skeleton): Vector[] {
+  const hipZ = joints.hip.position[2];
+  const getPoint = (name: JointName, isFreeArm = false): Vector => {
+    const [x, y, z] = joints[name].position;
+    const canOverhang = isFreeArm || y > MAXIMUM_GROUNDED_JOINT_HEIGHT;
+    return [
+      x,
+      y,
+      canOverhang
+        ? clampNumber(z, hipZ - BODY_HALF_WIDTH, hipZ + BODY_HALF_WIDTH)
+        : z,
+    ];
+  };
   const limbPoints = LIMBS.flatMap(limb =>
-    [limb.middleJoint, limb.name].map((name): Vector => {
-      const { position } = joints[name];
-      return limb.isArm && !findWorldTarget(pose, limb)
-        ? [position[0], position[1], joints.chest.position[2]]
-        : position;
-    }),
+    [limb.middleJoint, limb.name].map(name =>
+      getPoint(name, limb.isArm && !findWorldTarget(pose, limb)),
+    ),
   );
-  return [joints.hip.position, joints.head.position, ...limbPoints];
+  return [getPoint('hip'), getPoint('head'), ...limbPoints];
 }
 
 /** The fixed points at which an item stands on the ground. */
@@ -105,7 +114,7 @@ function createGround(points: readonly Vector[], isMat: boolean): Polygon {
   });
   return {
     ...block,
-    cornerRadius: 6,
+    cornerRadius: 4,
     material: isMat ? 'mat' : 'pad',
     opacity: isMat ? 0.36 : 0.3,
   };

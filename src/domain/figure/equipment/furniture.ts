@@ -6,6 +6,7 @@ import type {
   Platform,
   Polygon,
   Primitive,
+  PullUpBar,
 } from './equipmentItem';
 
 /** An axis-aligned box that can carry the figure. */
@@ -17,6 +18,8 @@ export interface Solid {
 const PAD_THICKNESS = 7;
 const DEFAULT_DEPTH = { box: 56, bench: 30 };
 const CHAIR_SEAT = { width: 42, height: 45, depth: 44 };
+/** Translucent posts of these lengths overlap into one that fades downward. */
+const FADING_POST_LENGTHS = [40, 56, 70, 82];
 const SIDE_SIGNS = [-1, 1];
 
 function getSolid(platform: Platform): Solid {
@@ -70,6 +73,19 @@ export function createBlock({ minimum, maximum }: Solid): Polygon {
 
 function createPost(x: number, height: number, z: number, base = 2): Bar {
   return { type: 'bar', from: [x, base, z], to: [x, height, z], width: 4.5 };
+}
+
+function createPullUpPost(
+  { x, height, isCropped }: PullUpBar,
+  z: number,
+): Bar[] {
+  const top = height + 6;
+  return isCropped
+    ? FADING_POST_LENGTHS.map(length => ({
+        ...createPost(x, top, z, top - length),
+        opacity: 0.4,
+      }))
+    : [createPost(x, top, z)];
 }
 
 function expandPlatform(platform: Platform): Primitive[] {
@@ -132,12 +148,14 @@ function expandFrame(item: Furniture): Primitive[] {
     }
     case 'pullUpBar':
       return [
-        ...SIDE_SIGNS.map(sign => createPost(x, item.height + 6, sign * 62)),
+        ...SIDE_SIGNS.flatMap(sign => createPullUpPost(item, sign * 62)),
         {
           type: 'bar',
           from: [x, item.height, -66],
           to: [x, item.height, 66],
           material: 'metal',
+          layer: item.layer,
+          isGripped: true,
         },
       ];
     case 'dipBars':

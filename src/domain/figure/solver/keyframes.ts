@@ -8,7 +8,13 @@ import type {
 } from '../demonstration';
 import { getCyclicElement } from '../geometry/arrays';
 import type { Position } from '../geometry/vectors';
-import { mapLimbs, type JointName, type Limb, type LimbName } from './anatomy';
+import {
+  mapLimbs,
+  type BodyPart,
+  type JointName,
+  type Limb,
+  type LimbName,
+} from './anatomy';
 
 /** A pose with inheritance and defaults applied. */
 export interface ResolvedPose
@@ -62,7 +68,9 @@ export function isFist(pose: ResolvedPose, limb: Limb): boolean {
   return limb.isArm && (pose.fists === 'both' || pose.fists === limb.side);
 }
 
-export function mirrorName<Name extends JointName>(name: Name): Name {
+export function mirrorName<Name extends JointName | BodyPart>(
+  name: Name,
+): Name {
   return name.replace(/^(right|left)/, side =>
     side === 'right' ? 'left' : 'right',
   ) as Name;

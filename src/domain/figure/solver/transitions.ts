@@ -55,7 +55,7 @@ function listSteps(demonstration: Demonstration): Step[] {
   return [...steps, ...mirroredSteps];
 }
 
-/** One loop of the movement. A still has one transition, to itself. */
+/** One loop of the movement. */
 export function listTransitions(demonstration: Demonstration): Transition[] {
   const steps = listSteps(demonstration);
   return steps.map((from, stepIndex) => {
