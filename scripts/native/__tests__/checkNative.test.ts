@@ -97,6 +97,18 @@ it.each([
     'missing manifest/application/receiver with',
   ],
   [
+    "the widget's time zone action",
+    MANIFEST,
+    /<.*TIMEZONE_CHANGED.*/,
+    'android.intent.action.TIMEZONE_CHANGED',
+  ],
+  [
+    "the widget's midnight alarm",
+    `${ANDROID_MAIN}/java/app/tallybell/ProgressWidget.kt`,
+    'scheduleMidnightAlarm(context)',
+    'missing scheduleMidnightAlarm',
+  ],
+  [
     'the exact alarm permission',
     MANIFEST,
     /<.*SCHEDULE_EXACT_ALARM.*/,

@@ -29,6 +29,13 @@ const PERMISSIONS: Record<string, string>[] = [
   { name: 'android.permission.WRITE_EXTERNAL_STORAGE', node: 'remove' },
 ];
 
+const WIDGET_ACTIONS = [
+  'android.appwidget.action.APPWIDGET_UPDATE',
+  'android.intent.action.TIME_SET',
+  'android.intent.action.TIMEZONE_CHANGED',
+  `${APPLICATION_ID}.WIDGET_CLICK`,
+];
+
 const MANIFEST_ELEMENTS: ExpectedElement[] = [
   ...PERMISSIONS.map<ExpectedElement>(attributes => [PERMISSION, attributes]),
   [APPLICATION, { name: '.MainApplication' }],
@@ -49,14 +56,10 @@ const MANIFEST_ELEMENTS: ExpectedElement[] = [
   ],
   [`${ACTIVITY}/intent-filter/data`, { scheme: URL_SCHEME, host: 'home' }],
   [RECEIVER, { name: '.ProgressWidget' }],
-  [
+  ...WIDGET_ACTIONS.map<ExpectedElement>(name => [
     `${RECEIVER}/intent-filter/action`,
-    { name: 'android.appwidget.action.APPWIDGET_UPDATE' },
-  ],
-  [
-    `${RECEIVER}/intent-filter/action`,
-    { name: `${APPLICATION_ID}.WIDGET_CLICK` },
-  ],
+    { name },
+  ]),
   [
     `${RECEIVER}/meta-data`,
     {

@@ -26,6 +26,9 @@ const SNIPPETS_BY_FILE_PATH: Record<string, string[]> = {
   [`${ANDROID_SOURCE_DIRECTORY}/MainApplication.kt`]: [
     'add(AppSwitcherCoverPackage())',
   ],
+  [`${ANDROID_SOURCE_DIRECTORY}/ProgressWidget.kt`]: [
+    'scheduleMidnightAlarm(context)',
+  ],
   [`${IOS_APP_DIRECTORY}/AppDelegate.swift`]: [
     'RNBootSplash.initWithStoryboard("BootSplash"',
   ],

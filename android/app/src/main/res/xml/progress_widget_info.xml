@@ -1,5 +1,5 @@
 <?xml version="1.0" encoding="utf-8"?>
-<!-- The periodic update changes the date after midnight. 30 minutes is Android's minimum period. -->
+<!-- The periodic update retries a failed midnight update. 30 minutes is Android's minimum period. -->
 <appwidget-provider xmlns:android="http://schemas.android.com/apk/res/android"
     android:description="@string/widget_description"
     android:initialLayout="@layout/rn_widget"
