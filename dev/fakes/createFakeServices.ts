@@ -10,6 +10,7 @@ import { FakeFileTransfer } from './FakeFileTransfer';
 import { FakeHaptics } from './FakeHaptics';
 import { FakeHomeWidget } from './FakeHomeWidget';
 import { FakeImageSharing } from './FakeImageSharing';
+import { FakeNativeTheme } from './FakeNativeTheme';
 import { FakePasscodeStorage } from './FakePasscodeStorage';
 import { FakeReminders } from './FakeReminders';
 import { FakeSecureRandom } from './FakeSecureRandom';
@@ -30,6 +31,7 @@ export interface FakeServices extends Services {
   haptics: FakeHaptics;
   homeWidget: FakeHomeWidget;
   imageSharing: FakeImageSharing;
+  nativeTheme: FakeNativeTheme;
   passcodeStorage: FakePasscodeStorage;
   reminders: FakeReminders;
   soundPlayer: FakeSoundPlayer;
@@ -66,6 +68,7 @@ export function createFakeServices({
     haptics: new FakeHaptics(),
     homeWidget: new FakeHomeWidget(clock),
     imageSharing: new FakeImageSharing(),
+    nativeTheme: new FakeNativeTheme(),
     passcodeStorage: new FakePasscodeStorage(),
     reminders: new FakeReminders(clock),
     secureRandom: new FakeSecureRandom(),

@@ -10,6 +10,7 @@ import type { Haptics } from './Haptics';
 import type { HomeWidget } from './HomeWidget';
 import type { ImageSharing } from './ImageSharing';
 import type { StorageInstances } from './KeyValueStorage';
+import type { NativeTheme } from './NativeTheme';
 import type { PasscodeStorage } from './PasscodeStorage';
 import type { Reminders } from './Reminders';
 import type { SecureRandom } from './SecureRandom';
@@ -30,6 +31,7 @@ export interface Services {
   haptics: Haptics;
   homeWidget: HomeWidget;
   imageSharing: ImageSharing;
+  nativeTheme: NativeTheme;
   passcodeStorage: PasscodeStorage;
   reminders: Reminders;
   secureRandom: SecureRandom;

@@ -3,6 +3,7 @@ import { findBestLanguage, type Language } from '../domain/language';
 import type { Settings } from '../domain/settings';
 import { serializeDocument } from '../storage/documents';
 import type { StoreContext } from './storeContext';
+import { subscribeToValue } from './subscribeToValue';
 
 interface SettingsState {
   settings: Settings;
@@ -41,6 +42,13 @@ export function createSettingsStore({
       set({ settings, language: applyLanguage(settings) });
     },
   }));
+
+  services.nativeTheme.setTheme(initialDocuments.settings.theme);
+  subscribeToValue(
+    store,
+    state => state.settings.theme,
+    theme => services.nativeTheme.setTheme(theme),
+  );
 
   // The device's language can change while the app is in the background.
   addCleanup(

@@ -11,6 +11,7 @@ import { createDeviceHaptics } from './deviceHaptics';
 import { createDeviceHomeWidget } from './deviceHomeWidget';
 import { createDeviceImageSharing } from './deviceImageSharing';
 import { createDeviceLocale } from './deviceLocale';
+import { createDeviceNativeTheme } from './deviceNativeTheme';
 import { createDevicePasscodeStorage } from './devicePasscodeStorage';
 import { createDeviceReminders } from './deviceReminders';
 import { createDeviceSecureRandom } from './deviceSecureRandom';
@@ -33,6 +34,7 @@ export function createDeviceServices(): Services {
     haptics: createDeviceHaptics(),
     homeWidget: createDeviceHomeWidget(),
     imageSharing: createDeviceImageSharing(),
+    nativeTheme: createDeviceNativeTheme(),
     passcodeStorage: createDevicePasscodeStorage(),
     reminders: createDeviceReminders(),
     secureRandom: createDeviceSecureRandom(),
