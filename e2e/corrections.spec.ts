@@ -35,7 +35,7 @@ test('turns a missed date into a goal day after a confirmation', async ({
 });
 
 test('undoes a rest day from its toast', async ({ page }) => {
-  await getButton(page, 'Plan rest days').tap();
+  await getButton(page, 'Mark rest days').tap();
   await getButton(page, 'Rest today').tap();
   await getButton(page, 'Undo').tap();
   await expect(page.getByText('0 of 1 done')).toBeVisible();
@@ -44,24 +44,24 @@ test('undoes a rest day from its toast', async ({ page }) => {
 test('unmarks one date of a future range that spans two months', async ({
   page,
 }) => {
-  await getButton(page, 'Plan rest days').tap();
+  await getButton(page, 'Mark rest days').tap();
   await getButton(page, 'Tuesday, Mar 30').tap();
   await getButton(page, 'Next month').tap();
   await getButton(page, 'Friday, Apr 2').tap();
   await getButton(page, 'Mark 4 days').tap();
 
-  await getButton(page, 'Plan rest days').tap();
+  await getButton(page, 'Mark rest days').tap();
   await getButton(page, 'Wednesday, Mar 31, Rest day').tap();
   await getButton(page, 'Unmark 1 day').tap();
 
   await relaunchApp(page);
-  await getButton(page, 'Plan rest days').tap();
+  await getButton(page, 'Mark rest days').tap();
   await expect(getButton(page, 'Tuesday, Mar 30, Rest day')).toBeVisible();
   await expect(getButton(page, 'Wednesday, Mar 31')).toBeVisible();
 });
 
 test('offers rest days from 14 days ago', async ({ page }) => {
-  await getButton(page, 'Plan rest days').tap();
+  await getButton(page, 'Mark rest days').tap();
   await expect(getButton(page, 'Wednesday, Mar 3')).toBeEnabled();
   await expect(getButton(page, 'Tuesday, Mar 2')).toBeDisabled();
 });

@@ -99,11 +99,21 @@ export function createCounterStore(
     return isCountOnScreen || (source !== 'timer' && source !== 'manual');
   }
 
+  /** It covers the buttons too, which a chin can touch together with the card. */
+  function isWithinTouchDebounce(): boolean {
+    return (
+      Math.abs(clock.getNow() - lastSingleTouchAt) < SINGLE_TOUCH_DEBOUNCE_MS
+    );
+  }
+
   function countNow(
     exerciseId: string,
     delta: number,
     source: RepSource,
   ): void {
+    if (isWithinTouchDebounce()) {
+      return;
+    }
     const at = clock.getNow();
     const { localDate, hour } = getLocalTime(at, clock.getTimeZone());
     runOnToday(localDate, () =>
@@ -121,12 +131,11 @@ export function createCounterStore(
     removeRep: exerciseId => countNow(exerciseId, -1, 'remove'),
 
     countSingleTouch: exerciseId => {
-      const now = clock.getNow();
-      if (Math.abs(now - lastSingleTouchAt) < SINGLE_TOUCH_DEBOUNCE_MS) {
+      if (isWithinTouchDebounce()) {
         return false;
       }
-      lastSingleTouchAt = now;
       get().countRep(exerciseId);
+      lastSingleTouchAt = clock.getNow();
       return true;
     },
 

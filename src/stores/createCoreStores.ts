@@ -45,8 +45,12 @@ export function createCoreStores(
     ...baseStores,
     counterSessionStore,
   });
-  const restTimerStore = createRestTimerStore({ ...baseStores, counterStore });
   const timerStore = createTimerStore(context, { ...baseStores, counterStore });
+  const restTimerStore = createRestTimerStore({
+    ...baseStores,
+    counterStore,
+    timerStore,
+  });
   const exerciseStore = createExerciseStore(context, {
     activityStore,
     timerStore,

@@ -1,10 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { isGoalCompleted } from '../domain/goal';
+import { findRunningSession } from '../domain/timer';
 import type { ActivityStore } from './activityStore';
 import type { ClockStore } from './clockStore';
 import type { CounterStore, CountResult } from './counterStore';
 import type { FeedbackPlayer } from './feedbackPlayer';
 import type { SettingsStore } from './settingsStore';
+import { subscribeToValue } from './subscribeToValue';
+import type { TimerStore } from './timerStore';
 
 /** A rest that ended longer ago than this, in the background, ends silently. */
 const MAX_FEEDBACK_DELAY_MS = 2_000;
@@ -17,7 +20,6 @@ interface RestInterval {
 
 interface RestTimerState {
   restInterval: RestInterval | null;
-  cancelRest: () => void;
 }
 
 export type RestTimerStore = StoreApi<RestTimerState>;
@@ -27,6 +29,7 @@ interface RestTimerDependencies {
   clockStore: ClockStore;
   counterStore: CounterStore;
   settingsStore: SettingsStore;
+  timerStore: TimerStore;
   feedbackPlayer: FeedbackPlayer;
 }
 
@@ -35,12 +38,10 @@ export function createRestTimerStore({
   clockStore,
   counterStore,
   settingsStore,
+  timerStore,
   feedbackPlayer,
 }: RestTimerDependencies): RestTimerStore {
-  const store = createStore<RestTimerState>(set => ({
-    restInterval: null,
-    cancelRest: () => set({ restInterval: null }),
-  }));
+  const store = createStore<RestTimerState>(() => ({ restInterval: null }));
 
   /** Every set but the last starts a rest, and any other count cancels it. */
   function getRestAfter({
@@ -63,11 +64,31 @@ export function createRestTimerStore({
   }
 
   counterStore.subscribe(({ lastResult }) =>
-    store.setState({ restInterval: lastResult && getRestAfter(lastResult) }),
+    store.setState({
+      restInterval:
+        lastResult && lastResult.source !== 'timer'
+          ? getRestAfter(lastResult)
+          : null,
+    }),
+  );
+
+  // A timed set's rest starts when its timer stops, so that no rest is credited as exercise.
+  subscribeToValue(
+    timerStore,
+    state => findRunningSession(state.sessions) !== undefined,
+    isRunning => {
+      const { lastResult } = counterStore.getState();
+      const hasTimerEnded = !isRunning && lastResult?.source === 'timer';
+      store.setState({
+        restInterval: hasTimerEnded
+          ? getRestAfter({ ...lastResult, at: clockStore.getState().now })
+          : null,
+      });
+    },
   );
 
   clockStore.subscribe(({ now }) => {
-    const { restInterval, cancelRest } = store.getState();
+    const { restInterval } = store.getState();
     if (
       !restInterval ||
       (now >= restInterval.startedAt && now < restInterval.endsAt)
@@ -77,7 +98,7 @@ export function createRestTimerStore({
     if (Math.abs(now - restInterval.endsAt) <= MAX_FEEDBACK_DELAY_MS) {
       feedbackPlayer.playFeedback('restEnd');
     }
-    cancelRest();
+    store.setState({ restInterval: null });
   });
   return store;
 }

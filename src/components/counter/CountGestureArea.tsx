@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import {
   GestureDetector,
@@ -14,11 +15,6 @@ import type { TouchPoint } from './counterLayout';
 export const DOUBLE_TAP_TIMEOUT_MS = 400;
 const MAX_TAP_DURATION_MS = 1_000;
 const MIN_SWIPE_DISTANCE = 40;
-const ACCESSIBILITY_ACTIONS = [
-  { name: 'activate' },
-  { name: 'increment' },
-  { name: 'decrement' },
-];
 
 export interface CountGestureOptions {
   /** `null` ignores touches. */
@@ -45,6 +41,8 @@ export function CountGestureArea({
   onRemove,
   children,
 }: CountGestureAreaProps): ReactElement {
+  const { t } = useTranslation();
+
   // `maxDistance` stays unset: phones measure it from the first tap, which would lose taps that land apart.
   const doubleTap = useTapGesture({
     enabled: gesture === 'doubleTap',
@@ -101,7 +99,13 @@ export function CountGestureArea({
         accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={valueText}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        accessibilityActions={[
+          { name: 'activate', label: t('counter.addOne') },
+          { name: 'increment', label: t('counter.addOne') },
+          { name: 'decrement', label: t('counter.removeOne') },
+        ]}
+        // VoiceOver's double-tap sends this event instead of `activate`.
+        onAccessibilityTap={() => onCount()}
         onAccessibilityAction={handleAccessibilityAction}
         style={styles.area}
       >

@@ -87,7 +87,7 @@ export function CountRing({
         fontSize={Math.max(12, size * 0.06)}
         maxFontScale={1}
         tone="heroTextSecondary"
-        style={{ marginTop: -size * 0.025 }}
+        style={{ marginTop: reps < 1_000 ? -size * 0.025 : size * 0.01 }}
       >
         {t('counter.ofTarget', {
           amount: formatAmount(t, mode, progress.dailyTarget),

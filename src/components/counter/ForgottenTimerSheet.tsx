@@ -1,8 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { MINUTE_MS } from '../../domain/localTime';
-import { useFormatters } from '../../hooks/useFormatters';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
@@ -11,6 +9,7 @@ import { Stepper } from '../common/Stepper';
 interface ForgottenTimerSheetProps {
   exerciseName: string;
   uncreditedMinutes: number;
+  suggestedMinutes: number;
   onKeep: (minuteCount: number) => void;
 }
 
@@ -18,11 +17,15 @@ interface ForgottenTimerSheetProps {
 export function ForgottenTimerSheet({
   exerciseName,
   uncreditedMinutes,
+  suggestedMinutes,
   onKeep,
 }: ForgottenTimerSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
-  const [minuteCount, setMinuteCount] = useState(uncreditedMinutes);
+  const [minuteCount, setMinuteCount] = useState(suggestedMinutes);
+  const duration = t('timer.forgotten.duration', {
+    hours: Math.floor(uncreditedMinutes / 60),
+    minutes: uncreditedMinutes % 60,
+  });
   return (
     <Sheet
       isVisible
@@ -35,10 +38,10 @@ export function ForgottenTimerSheet({
             onPress={() => onKeep(minuteCount)}
           />
           <Button
-            label={t('timer.forgotten.discard')}
-            variant="danger"
+            label={t('timer.forgotten.keepAll', { duration })}
+            variant="secondary"
             size="medium"
-            onPress={() => onKeep(0)}
+            onPress={() => onKeep(uncreditedMinutes)}
           />
         </>
       }
@@ -46,7 +49,7 @@ export function ForgottenTimerSheet({
       <AppText tone="textSecondary">
         {t('timer.forgotten.message', {
           name: exerciseName,
-          duration: formatDuration(uncreditedMinutes * MINUTE_MS),
+          duration,
         })}
       </AppText>
       <Stepper

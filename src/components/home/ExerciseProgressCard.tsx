@@ -26,6 +26,8 @@ interface ExerciseProgressCardProps {
   reps: number;
   /** Replaces the set line while a timer is running or paused. */
   timerText?: string;
+  /** Replaces the set line of an exercise that is not due. */
+  scheduleText?: string;
   isSelected: boolean;
   onPress: () => void;
   onOpenMenu: () => void;
@@ -36,6 +38,7 @@ export function ExerciseProgressCard({
   goal,
   reps,
   timerText,
+  scheduleText,
   isSelected,
   onPress,
   onOpenMenu,
@@ -50,6 +53,7 @@ export function ExerciseProgressCard({
   const setText = isCompleted
     ? `${t('common.sets', { count: plateCount })} · ${formatAmount(t, mode, reps)}`
     : t('counter.currentSet', { current: currentSet, total: goal.setsPerDay });
+  const statusText = timerText ?? scheduleText ?? setText;
   const progressText = isCompleted
     ? t('common.doneStamp')
     : t('counter.progress', {
@@ -60,7 +64,7 @@ export function ExerciseProgressCard({
   return (
     <View>
       <Card
-        aria-label={[name, progressText, timerText ?? setText].join(', ')}
+        aria-label={[name, progressText, statusText].join(', ')}
         aria-selected={isSelected}
         isSelected={isSelected}
         onPress={onPress}
@@ -77,7 +81,7 @@ export function ExerciseProgressCard({
               variant="caption"
               tone={timerText ? 'accent' : 'textSecondary'}
             >
-              {timerText ?? setText}
+              {statusText}
             </AppText>
           </View>
           {isCompleted ? (

@@ -40,6 +40,30 @@ it('lists an exercise that is not due separately', async () => {
   expect(screen.getByText('Not scheduled today')).toBeOnTheScreen();
 });
 
+it('shows the training days of an exercise that is not due', async () => {
+  await renderApp({
+    seedData: app => saveGoal(app, 'squats', { scheduledWeekdays: [2, 4] }),
+  });
+  expect(screen.getByText('Tue · Thu')).toBeOnTheScreen();
+});
+
+it.each([
+  ['2027-03-02', 0],
+  ['2027-03-03', 1],
+  ['2027-03-16', 1],
+  ['2027-03-17', 0],
+])(
+  'on %s, after a last goal day on Mar 1, shows %i offer to mark rest days',
+  async (date, expectedCount) => {
+    const { clock } = await renderApp({ seedData: seedCompletedDay });
+    clock.setNow(Date.parse(date));
+    await flushUpdates();
+    expect(screen.queryAllByText('Sick or traveling?')).toHaveLength(
+      expectedCount,
+    );
+  },
+);
+
 it('returns from a marked rest day to the daily goal', async () => {
   await renderApp({
     seedData: app => {

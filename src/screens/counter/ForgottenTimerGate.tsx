@@ -1,15 +1,26 @@
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import {
+  useContext,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { ModalsHiddenContext } from '../../components/common/AppModal';
 import { ForgottenTimerSheet } from '../../components/counter/ForgottenTimerSheet';
+import { getDailyTarget } from '../../domain/goal';
 import { useExerciseResolver } from '../../hooks/useExerciseResolver';
 import { useStores } from '../../hooks/useStores';
 import { useStoreValue } from '../../hooks/useStoreValue';
+import { useActiveGoal } from './useActiveGoal';
+
+/** iOS refuses to present a modal while another is being dismissed, and nothing retries it. */
+const MODAL_HANDOVER_DELAY_MS = 500;
 
 interface ForgottenTimerGateProps {
   children: ReactNode;
 }
 
-/** Asks about a forgotten timer on any screen. Other sheets wait, because iOS presents one modal at a time. */
+/** Asks about a forgotten timer on any screen, and hides other sheets meanwhile. */
 export function ForgottenTimerGate({
   children,
 }: ForgottenTimerGateProps): ReactElement {
@@ -19,16 +30,34 @@ export function ForgottenTimerGate({
     timerStore,
     state => state.forgottenTimer,
   );
+  const goal = useActiveGoal(forgottenTimer?.exerciseId);
   const areModalsHidden = useContext(ModalsHiddenContext);
+  const hasQuestion = forgottenTimer !== null;
+  const [hasQuestionAfterDelay, setHasQuestionAfterDelay] = useState(false);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(
+      () => setHasQuestionAfterDelay(hasQuestion),
+      MODAL_HANDOVER_DELAY_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, [hasQuestion]);
+
   return (
     <>
-      <ModalsHiddenContext value={areModalsHidden || forgottenTimer !== null}>
+      <ModalsHiddenContext
+        value={areModalsHidden || hasQuestion || hasQuestionAfterDelay}
+      >
         {children}
       </ModalsHiddenContext>
-      {forgottenTimer && (
+      {hasQuestion && hasQuestionAfterDelay && (
         <ForgottenTimerSheet
           exerciseName={getExercise(forgottenTimer.exerciseId).name}
           uncreditedMinutes={forgottenTimer.uncreditedMinutes}
+          suggestedMinutes={Math.min(
+            forgottenTimer.uncreditedMinutes,
+            goal ? getDailyTarget(goal) : Infinity,
+          )}
           onKeep={minuteCount =>
             void timerStore.getState().resolveForgottenTimer(minuteCount)
           }

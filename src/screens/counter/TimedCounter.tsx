@@ -19,18 +19,13 @@ export function TimedCounter({ goal }: TimedCounterProps): ReactElement {
   const { exerciseId } = goal;
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
-  const { restTimerStore, timerStore } = useStores();
+  const { timerStore } = useStores();
   const { startTimer, pauseTimer, stopTimer } = timerStore.getState();
   const { content, restSeconds, acceptsSingleTouches } = useCounterContent(
     goal,
     'timed',
   );
   const { timerState, elapsedSeconds } = useTimerStatus(exerciseId);
-
-  function handleStart(): void {
-    restTimerStore.getState().cancelRest();
-    void startTimer(exerciseId);
-  }
 
   const card = (
     <CounterCard
@@ -53,7 +48,7 @@ export function TimedCounter({ goal }: TimedCounterProps): ReactElement {
     <CounterControls card={card} areButtonsEnabled={acceptsSingleTouches}>
       <TimerButtons
         timerState={timerState}
-        onStart={handleStart}
+        onStart={() => void startTimer(exerciseId)}
         onPause={() => void pauseTimer()}
         onStop={() => void stopTimer(exerciseId)}
       />

@@ -15,6 +15,7 @@ import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import { useStoreValue } from '../../hooks/useStoreValue';
 import { spacing } from '../../theme/spacing';
+import { ScheduleShortcuts } from './ScheduleShortcuts';
 
 interface GoalFieldsProps {
   goal: Goal;
@@ -57,6 +58,10 @@ export function GoalFields({
       <TrainingDaysCard
         scheduledWeekdays={goal.scheduledWeekdays}
         firstWeekday={deviceLocale.getFirstWeekday()}
+        onChange={scheduledWeekdays => onChange({ scheduledWeekdays })}
+      />
+      <ScheduleShortcuts
+        scheduledWeekdays={goal.scheduledWeekdays}
         onChange={scheduledWeekdays => onChange({ scheduledWeekdays })}
       />
     </>

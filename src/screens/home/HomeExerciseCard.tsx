@@ -5,12 +5,15 @@ import { getReps } from '../../domain/daySummary';
 import type { GoalRevision } from '../../domain/goal';
 import { useExerciseResolver } from '../../hooks/useExerciseResolver';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import { useStoreValue } from '../../hooks/useStoreValue';
+import { formatWeekdayList } from '../../i18n/formatWeekdayList';
 import { useTimerStatus } from '../counter/useTimerStatus';
 
 interface HomeExerciseCardProps {
   goal: GoalRevision;
+  isDue: boolean;
   isSelected: boolean;
   onOpen: (exerciseId: string) => void;
   onOpenMenu: (exerciseId: string) => void;
@@ -19,13 +22,15 @@ interface HomeExerciseCardProps {
 /** Each card selects its own count, so that a rep or a tick renders one card. */
 export const HomeExerciseCard = memo(function HomeExerciseCardContent({
   goal,
+  isDue,
   isSelected,
   onOpen,
   onOpenMenu,
 }: HomeExerciseCardProps): ReactElement {
   const { exerciseId } = goal;
   const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
+  const formatters = useFormatters();
+  const { deviceLocale } = useServices();
   const exercise = useExerciseResolver()(exerciseId);
   const reps = useStoreValue(useStores().activityStore, state =>
     getReps(state.today.summary, exerciseId),
@@ -40,8 +45,17 @@ export const HomeExerciseCard = memo(function HomeExerciseCardContent({
         timerState === 'idle'
           ? undefined
           : t(`timer.status.${timerState}`, {
-              time: formatDuration(elapsedSeconds * 1000),
+              time: formatters.formatDuration(elapsedSeconds * 1000),
             })
+      }
+      scheduleText={
+        isDue || reps > 0
+          ? undefined
+          : formatWeekdayList(
+              formatters,
+              goal.scheduledWeekdays,
+              deviceLocale.getFirstWeekday(),
+            )
       }
       isSelected={isSelected}
       onPress={() => onOpen(exerciseId)}

@@ -1,16 +1,19 @@
+import Moon from 'lucide-react-native/icons/moon';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/common/Button';
 import { SectionLabel } from '../../components/common/SectionLabel';
 import { isGoalDue, type GoalRevision } from '../../domain/goal';
 import { useStores } from '../../hooks/useStores';
 import { useStoreValue } from '../../hooks/useStoreValue';
 import { spacing } from '../../theme/spacing';
+import { RestDaysSheet } from '../day/RestDaysSheet';
 import { HomeQuoteBoard } from '../quotes/HomeQuoteBoard';
 import { HomeCardMenu } from './HomeCardMenu';
 import { HomeExerciseCard } from './HomeExerciseCard';
 import { HomeHeader } from './HomeHeader';
-import { RestDaysButton } from './RestDaysButton';
+import { MissedDaysPrompt } from './MissedDaysPrompt';
 import { TodaySummary } from './TodaySummary';
 
 interface HomeListProps {
@@ -33,6 +36,8 @@ export function HomeList({
     exerciseId: string;
     isVisible: boolean;
   } | null>(null);
+  const [isRestSheetVisible, setIsRestSheetVisible] = useState(false);
+  const handleOpenRestDays = (): void => setIsRestSheetVisible(true);
   const handleOpenMenu = useCallback(
     (exerciseId: string) => setMenu({ exerciseId, isVisible: true }),
     [],
@@ -64,6 +69,7 @@ export function HomeList({
             </View>
             <View style={styles.summary}>
               <TodaySummary />
+              <MissedDaysPrompt onPress={handleOpenRestDays} />
               <HomeQuoteBoard />
             </View>
           </>
@@ -73,18 +79,31 @@ export function HomeList({
             <SectionLabel label={section.title} />
           </View>
         )}
-        renderItem={({ item: goal }) => (
+        renderItem={({ item: goal, section }) => (
           <View style={styles.item}>
             <HomeExerciseCard
               goal={goal}
+              isDue={section.key === 'due'}
               isSelected={goal.exerciseId === selectedExerciseId}
               onOpen={onOpenExercise}
               onOpenMenu={handleOpenMenu}
             />
           </View>
         )}
-        ListFooterComponent={<RestDaysButton />}
+        ListFooterComponent={
+          <Button
+            variant="secondaryText"
+            size="medium"
+            icon={Moon}
+            label={t('home.restDays')}
+            onPress={handleOpenRestDays}
+          />
+        }
         ListFooterComponentStyle={styles.item}
+      />
+      <RestDaysSheet
+        isVisible={isRestSheetVisible}
+        onClose={() => setIsRestSheetVisible(false)}
       />
       {menu && (
         <HomeCardMenu

@@ -84,6 +84,14 @@ it.each([
   },
 );
 
+it('ignores a +5 within 400 ms of a single touch', async () => {
+  const app = await launchWithGoal();
+  app.counterStore.getState().countSingleTouch('push-ups');
+  app.services.clock.advanceClock(100);
+  app.counterStore.getState().addFiveReps('push-ups');
+  expect(getDayReps(app, 'push-ups')).toBe(1);
+});
+
 describe('after 40 reps at 23:59', () => {
   let app;
 

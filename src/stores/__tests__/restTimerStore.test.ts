@@ -30,6 +30,29 @@ it.each([
   expect(app.restTimerStore.getState().restInterval).toBeNull();
 });
 
+describe('after a timed set', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await countWithRestTimer(0);
+    saveGoal(app, 'plank', { repsPerSet: 1, setsPerDay: 3 });
+    app.counterSessionStore.getState().openCounter('plank');
+    await app.timerStore.getState().startTimer('plank');
+    await advanceClock(app, 65_000);
+  });
+
+  it('does not run while the timer runs', () => {
+    expect(app.restTimerStore.getState().restInterval).toBeNull();
+  });
+
+  it('starts on a pause', async () => {
+    await app.timerStore.getState().pauseTimer();
+    expect(app.restTimerStore.getState().restInterval.endsAt).toBe(
+      Date.parse('2027-03-01T12:02:05Z'),
+    );
+  });
+});
+
 it('ends with its own feedback', async () => {
   const app = await countWithRestTimer(10);
   await advanceClock(app, 60_000);

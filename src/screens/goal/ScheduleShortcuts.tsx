@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../components/common/Chip';
+import { WEEKDAYS, type Weekday } from '../../domain/localDate';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useServices } from '../../hooks/useServices';
+import { formatWeekdayList } from '../../i18n/formatWeekdayList';
+import { spacing } from '../../theme/spacing';
+import { useActiveGoals } from '../home/useActiveGoals';
+
+interface ScheduleShortcutsProps {
+  scheduledWeekdays: readonly Weekday[];
+  onChange: (scheduledWeekdays: readonly Weekday[]) => void;
+}
+
+/** The training days of the exercises on the list, so that a split is entered once. */
+export function ScheduleShortcuts({
+  scheduledWeekdays,
+  onChange,
+}: ScheduleShortcutsProps): ReactElement | null {
+  const formatters = useFormatters();
+  const firstWeekday = useServices().deviceLocale.getFirstWeekday();
+  const formatSchedule = (weekdays: readonly Weekday[]): string =>
+    formatWeekdayList(formatters, weekdays, firstWeekday);
+  const schedulesByLabel = new Map(
+    useActiveGoals()
+      .filter(goal => goal.scheduledWeekdays.length < WEEKDAYS.length)
+      .map(goal => [
+        formatSchedule(goal.scheduledWeekdays),
+        goal.scheduledWeekdays,
+      ]),
+  );
+  if (schedulesByLabel.size === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.chips}>
+      {Array.from(schedulesByLabel, ([label, weekdays]) => (
+        <Chip
+          key={label}
+          role="radio"
+          label={label}
+          isSelected={label === formatSchedule(scheduledWeekdays)}
+          onPress={() => onChange(weekdays)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+});
