@@ -3,7 +3,7 @@ import type { RepSource } from './repEvent';
 
 export type CountOutcome = 'goal' | 'set' | 'rep' | 'addFive' | 'remove';
 
-export interface CountChange {
+interface CountChange {
   previousReps: number;
   reps: number;
   source: RepSource;

@@ -1,7 +1,7 @@
 /** In code points, after `normalizeCustomName`. */
 export const MAX_CUSTOM_NAME_LENGTH = 40;
 
-export interface ExistingName {
+interface ExistingName {
   exerciseId: string;
   name: string;
 }

@@ -6,7 +6,7 @@ import type { TrainingDay } from './trainingDay';
 // Keeps a floating-point result such as 28.999… from rounding down to 28.
 const ROUNDING_TOLERANCE = 1e-9;
 
-export interface ProgressSegment {
+interface ProgressSegment {
   exerciseId: string;
   /** From 0 to 1. */
   fraction: number;

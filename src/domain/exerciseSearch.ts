@@ -1,4 +1,5 @@
 import { disassemble } from 'es-hangul';
+import { splitIntoFoldedWords } from './splitIntoFoldedWords';
 
 export interface SearchEntry {
   /** The name in the current language, or a custom name. */
@@ -15,7 +16,7 @@ interface IndexedName {
   wordStartIndexes: number[];
 }
 
-export type SearchIndex<Entry extends SearchEntry> = readonly {
+type SearchIndex<Entry extends SearchEntry> = readonly {
   entry: Entry;
   localName: IndexedName;
   englishName: IndexedName;
@@ -36,39 +37,6 @@ const MATCH_RANK = {
 const ENGLISH_RANK_PENALTY = 0.5;
 /** Lists an alias match after name matches of the same rank. */
 const ALIAS_RANK_PENALTY = 0.75;
-
-const TEXT_WITHOUT_JAMO = /[^ㄱ-ㅣ]+/g;
-/** Excludes the Japanese voicing marks, U+3099 and U+309A. */
-const ACCENTS = /[\u0300-\u036f]/g;
-const APOSTROPHES = /['‘’ʼ]/g;
-const HIRAGANA = /[ぁ-ゖ]/g;
-const HIRAGANA_TO_KATAKANA_OFFSET = 0x60;
-const WORD_SEPARATORS = /[\s\u2010-\u2015\u2212・-]+/;
-
-function convertToKatakana(hiragana: string): string {
-  return String.fromCharCode(
-    hiragana.charCodeAt(0) + HIRAGANA_TO_KATAKANA_OFFSET,
-  );
-}
-
-function foldCharacters(text: string): string {
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(ACCENTS, '')
-    .normalize('NFC')
-    .replace(APOSTROPHES, '')
-    .replace(/œ/g, 'oe')
-    .replace(HIRAGANA, convertToKatakana);
-}
-
-function splitIntoFoldedWords(text: string): string[] {
-  // NFKD would turn typed jamo into conjoining jamo, which es-hangul ignores.
-  return text
-    .replace(TEXT_WITHOUT_JAMO, foldCharacters)
-    .split(WORD_SEPARATORS)
-    .filter(word => word !== '');
-}
 
 function indexName(name: string): IndexedName {
   const characters: string[] = [];
@@ -174,6 +142,6 @@ export function searchExercises<Entry extends SearchEntry>(
       ),
     }))
     .filter(({ rank }) => rank !== MATCH_RANK.none)
-    .sort((left, right) => left.rank - right.rank)
+    .sort((first, second) => first.rank - second.rank)
     .map(({ entry }) => entry);
 }

@@ -3,7 +3,7 @@ import { DAY_MS, formatUtcDate, type LocalDate } from './localDate';
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 
-export interface LocalTime {
+interface LocalTime {
   localDate: LocalDate;
   /** 0 to 23. */
   hour: number;
@@ -12,7 +12,7 @@ export interface LocalTime {
 // Constructing an Intl.DateTimeFormat costs far more than using one.
 const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
-function getFormat(timeZone: string): Intl.DateTimeFormat {
+function getDateTimeFormat(timeZone: string): Intl.DateTimeFormat {
   let format = formatsByTimeZone.get(timeZone);
   if (!format) {
     // The locale is fixed: the trainee's may use another calendar or field order.
@@ -32,7 +32,7 @@ function getFormat(timeZone: string): Intl.DateTimeFormat {
 
 /** The clock reading in `timeZone` at `timestamp`, to the minute, encoded as a UTC timestamp. */
 function getWallClock(timestamp: number, timeZone: string): number {
-  const text = getFormat(timeZone).format(timestamp);
+  const text = getDateTimeFormat(timeZone).format(timestamp);
   const [month, day, year, hour, minute] = text.split(/\D+/);
   // `hour12: false` formats midnight as hour 24 in some engines.
   return Date.UTC(

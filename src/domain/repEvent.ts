@@ -1,11 +1,4 @@
-export const REP_SOURCES = [
-  'tap',
-  'addFive',
-  'remove',
-  'timer',
-  'manual',
-] as const;
-export type RepSource = (typeof REP_SOURCES)[number];
+export type RepSource = 'tap' | 'addFive' | 'remove' | 'timer' | 'manual';
 
 /** The highest count of one exercise on one date. */
 export const MAX_DAILY_REPS = 9_999;

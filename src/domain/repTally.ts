@@ -75,7 +75,7 @@ export function applyRepEvent(tally: RepTally, event: RepEvent): RepTally {
 }
 
 /** A negative `gapMs` means that the clock was set back, and is never within the timeout. */
-export function isWithinTimeout(gapMs: number, timeoutMs: number): boolean {
+function isWithinTimeout(gapMs: number, timeoutMs: number): boolean {
   return gapMs >= 0 && gapMs <= timeoutMs;
 }
 

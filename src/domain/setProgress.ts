@@ -1,4 +1,5 @@
 import { countSets, getDailyTarget, isGoalCompleted, type Goal } from './goal';
+import { clampNumber } from './numbers';
 
 export interface SetProgress {
   dailyTarget: number;
@@ -28,6 +29,6 @@ export function calculateSetProgress(reps: number, goal: Goal): SetProgress {
 /** How much of each of the goal's sets is done, from 0 to 1. */
 export function listSetFractions(reps: number, goal: Goal): number[] {
   return Array.from({ length: goal.setsPerDay }, (_, setIndex) =>
-    Math.min(1, Math.max(0, reps / goal.repsPerSet - setIndex)),
+    clampNumber(reps / goal.repsPerSet - setIndex, 0, 1),
   );
 }

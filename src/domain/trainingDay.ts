@@ -21,15 +21,12 @@ import {
  */
 export type DayStatus = 'goal' | 'rest' | 'incomplete' | 'noGoal';
 
-interface DayInputs {
+/** A date's reps against that date's goals. */
+export interface TrainingDay {
   localDate: LocalDate;
   goals: GoalsInForce;
   summary: DaySummary;
   isMarkedRest: boolean;
-}
-
-/** A date's reps against that date's goals. */
-export interface TrainingDay extends DayInputs {
   weekday: Weekday;
   status: DayStatus;
   totalReps: number;
@@ -42,8 +39,13 @@ export interface TrainingRecords {
   summaries: ReadonlyMap<LocalDate, DaySummary>;
 }
 
-export function createTrainingDay(inputs: DayInputs): TrainingDay {
-  const { localDate, goals, summary, isMarkedRest } = inputs;
+export function getTrainingDay(
+  records: TrainingRecords,
+  localDate: LocalDate,
+  goals: GoalsInForce = getGoalsInForce(records.goalRevisions, localDate),
+): TrainingDay {
+  const summary = records.summaries.get(localDate) ?? [];
+  const isMarkedRest = records.restDates.has(localDate);
   const weekday = getWeekday(localDate);
   return {
     localDate,
@@ -51,22 +53,9 @@ export function createTrainingDay(inputs: DayInputs): TrainingDay {
     summary,
     isMarkedRest,
     weekday,
-    status: getDayStatus(inputs, weekday),
+    status: getDayStatus({ goals, summary, isMarkedRest, weekday }),
     totalReps: summary.reduce((total, { reps }) => total + reps, 0),
   };
-}
-
-export function getTrainingDay(
-  records: TrainingRecords,
-  localDate: LocalDate,
-  goals: GoalsInForce = getGoalsInForce(records.goalRevisions, localDate),
-): TrainingDay {
-  return createTrainingDay({
-    localDate,
-    goals,
-    summary: records.summaries.get(localDate) ?? [],
-    isMarkedRest: records.restDates.has(localDate),
-  });
 }
 
 /** Every date from `startDate` to `endDate` inclusive, in one pass over the revisions. */
@@ -88,10 +77,12 @@ export function listTrainingDays(
   });
 }
 
-function getDayStatus(
-  { goals, summary, isMarkedRest }: DayInputs,
-  weekday: Weekday,
-): DayStatus {
+function getDayStatus({
+  goals,
+  summary,
+  isMarkedRest,
+  weekday,
+}: Omit<TrainingDay, 'localDate' | 'status' | 'totalReps'>): DayStatus {
   let hasActiveGoal = false;
   let hasDueGoal = false;
   let isEveryDueGoalCompleted = true;

@@ -1,6 +1,6 @@
 import { addFailure, advanceLockout, getRemainingWaitMs } from '../lock';
 
-const WAITING = { failureCount: 0, waitStartedAt: 100_000 };
+const ACTIVE_LOCKOUT = { failureCount: 0, waitStartedAt: 100_000 };
 
 it.each([
   [0, { failureCount: 1, waitStartedAt: null }],
@@ -19,17 +19,19 @@ it.each([
   [0, 130_000],
   [0, 900_000],
 ])('has %d ms left to wait at %d', (expectedMs, now) => {
-  expect(getRemainingWaitMs(WAITING, now)).toBe(expectedMs);
+  expect(getRemainingWaitMs(ACTIVE_LOCKOUT, now)).toBe(expectedMs);
 });
 
 it('returns the same lockout while the wait runs', () => {
-  expect(advanceLockout(WAITING, 110_000, 30_000)).toBe(WAITING);
+  expect(advanceLockout(ACTIVE_LOCKOUT, 110_000, 30_000)).toBe(ACTIVE_LOCKOUT);
 });
 
 it('ends a wait that has elapsed', () => {
-  expect(advanceLockout(WAITING, 130_000, 250).waitStartedAt).toBeNull();
+  expect(advanceLockout(ACTIVE_LOCKOUT, 130_000, 250).waitStartedAt).toBeNull();
 });
 
 it('keeps the remaining time when the clock is set back', () => {
-  expect(advanceLockout(WAITING, 50_000, 10_000).waitStartedAt).toBe(30_000);
+  expect(advanceLockout(ACTIVE_LOCKOUT, 50_000, 10_000).waitStartedAt).toBe(
+    30_000,
+  );
 });

@@ -10,7 +10,7 @@ const createTaps = (count, startAt = 0, hour = 12) =>
 const tallyEvents = events => events.reduce(applyRepEvent, EMPTY_REP_TALLY);
 const summarizeEvents = events =>
   summarizeTally('a', tallyEvents(events), undefined);
-const removal = createRepEvent({ delta: -1, source: 'remove' });
+const REMOVE_EVENT = createRepEvent({ delta: -1, source: 'remove' });
 
 describe('combo', () => {
   it.each([
@@ -89,7 +89,7 @@ describe('best set', () => {
     const events = [
       createRepEvent(),
       createRepEvent({ at: 15_000 }),
-      removal,
+      REMOVE_EVENT,
       createRepEvent({ at: 30_000 }),
     ];
     expect(summarizeEvents(events).bestSet).toBe(2);
@@ -100,8 +100,8 @@ describe('best set', () => {
       summarizeEvents([
         ...createTaps(5),
         ...createTaps(1, 100_000),
-        removal,
-        removal,
+        REMOVE_EVENT,
+        REMOVE_EVENT,
       ]).bestSet,
     ).toBe(4);
   });
@@ -119,7 +119,7 @@ describe('best set', () => {
 describe('reps by hour', () => {
   it('cancels a rep in the hour that it belonged to', () => {
     expect(
-      summarizeEvents([...createTaps(3, 0, 7), { ...removal, hour: 8 }])
+      summarizeEvents([...createTaps(3, 0, 7), { ...REMOVE_EVENT, hour: 8 }])
         .repsByHour,
     ).toEqual([[7, 2]]);
   });
@@ -128,7 +128,7 @@ describe('reps by hour', () => {
     const events = [
       ...createTaps(3, 0, 7),
       createRepEvent({ delta: 2, source: 'manual' }),
-      removal,
+      REMOVE_EVENT,
     ];
     expect(summarizeEvents(events).repsByHour).toEqual([[7, 3]]);
   });

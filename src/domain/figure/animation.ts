@@ -1,3 +1,4 @@
+import { clampNumber } from '../numbers';
 import type { Appearance } from './artwork/appearance';
 import type { Demonstration } from './demonstration';
 import { drawFrame } from './drawing/drawFrame';
@@ -8,7 +9,7 @@ import {
   type Sprite,
   type Transform,
 } from './drawing/sprite';
-import { clampNumber, wrapAngle } from './geometry/angles';
+import { wrapAngle } from './geometry/angles';
 import { createFractions, getCyclicElement } from './geometry/arrays';
 import {
   getBounds,

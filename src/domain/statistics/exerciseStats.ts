@@ -15,7 +15,7 @@ import type { DailyReps } from './trend';
 const MIN_ALL_TIME_DAY_COUNT = 7;
 
 /** The earliest date wins a tie. */
-export interface RepRecord {
+interface RepRecord {
   reps: number;
   localDate: LocalDate;
 }

@@ -4,7 +4,7 @@ import type {
   LimbTarget,
   Pose,
 } from '../../../domain/figure/demonstration';
-import { toRadians } from '../../../domain/figure/geometry/angles';
+import { convertToRadians } from '../../../domain/figure/geometry/angles';
 
 /** A foot's position and pitch, relative to the surface under it. */
 type FootOffset = readonly [x: number, y: number, pitch: number];
@@ -38,7 +38,7 @@ export function getSurfaceHeight(
   { height, slope }: Surface,
   x: number,
 ): number {
-  return height + x * Math.tan(toRadians(slope));
+  return height + x * Math.tan(convertToRadians(slope));
 }
 
 function positionFeet(

@@ -1,5 +1,5 @@
 import type { Material } from '../equipment/equipmentItem';
-import { interpolateNumber } from '../geometry/angles';
+import { darkenColor, mixColors } from './colorMixing';
 
 export interface Complexion {
   skin: string;
@@ -32,35 +32,6 @@ const MATERIAL_COLORS = {
   rubber: '#3FB8A0',
   water: '#5B9BF0',
 };
-const SHADOW_COLOR = '#2A1824';
-
-/** Both colours are `#RRGGBB`. */
-function mixColors(from: string, to: string, fraction: number): string {
-  const mixChannel = (offset: number): string => {
-    const value = interpolateNumber(
-      parseInt(from.slice(offset, offset + 2), 16),
-      parseInt(to.slice(offset, offset + 2), 16),
-      fraction,
-    );
-    return Math.round(value).toString(16).padStart(2, '0');
-  };
-  return fraction === 0
-    ? from
-    : `#${mixChannel(1)}${mixChannel(3)}${mixChannel(5)}`;
-}
-
-export function darkenColor(color: string, fraction: number): string {
-  return mixColors(color, SHADOW_COLOR, fraction);
-}
-
-/** A warm shade, since a neutral one turns skin grey. */
-export function shadeSkin(color: string): string {
-  return mixColors(color, '#7A3520', 0.2);
-}
-
-export function lightenColor(color: string, fraction: number): string {
-  return mixColors(color, '#FFFFFF', fraction);
-}
 
 export function getMaterialColor(material: Material, palette: Palette): string {
   if (material === 'mat') {

@@ -1,5 +1,5 @@
 import { getClearance } from '../equipment/clearance';
-import type { Solid } from '../equipment/furniture';
+import type { Solid } from '../equipment/solids';
 import { addLocalVector } from '../geometry/basis';
 import { interpolateVector, type Vector } from '../geometry/vectors';
 import {

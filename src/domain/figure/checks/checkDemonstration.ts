@@ -1,6 +1,6 @@
 import type { Demonstration } from '../demonstration';
 import { getClearance } from '../equipment/clearance';
-import { listSolids, type Solid } from '../equipment/furniture';
+import { listSolids, type Solid } from '../equipment/solids';
 import { createFractions } from '../geometry/arrays';
 import { getDistance, type Vector } from '../geometry/vectors';
 import { CONTACT_RADIUS, LIMBS, type LimbName } from '../solver/anatomy';
@@ -134,7 +134,10 @@ function getExcess({ value, range }: Measurement): number {
     : Math.max(range[0] - value, value - range[1]);
 }
 
-function isSkipped(demonstration: Demonstration, check: CheckName): boolean {
+function isCheckSkipped(
+  demonstration: Demonstration,
+  check: CheckName,
+): boolean {
   const { equipment = [], skippedChecks = {} } = demonstration;
   const isHanging = equipment.some(
     ({ type }) => type === 'pullUpBar' || type === 'dipBars',
@@ -155,7 +158,7 @@ export function checkDemonstration(demonstration: Demonstration): Violation[] {
     }),
     ...measureSliding(samples, solids),
     measureSupport(samples, solids),
-  ].filter(({ check }) => !isSkipped(demonstration, check));
+  ].filter(({ check }) => !isCheckSkipped(demonstration, check));
 
   const worstByKey = new Map<string, LocatedMeasurement>();
   for (const failure of failures) {

@@ -1,6 +1,6 @@
 import type { TrunkPose } from '../demonstration';
 import { getAngle, wrapAngle } from '../geometry/angles';
-import { toLocalVector } from '../geometry/basis';
+import { convertToLocalVector } from '../geometry/basis';
 import { LIMBS, type Limb } from '../solver/anatomy';
 import { MIDDLE_ROOT_FLEXION } from '../solver/inverseKinematics';
 import type { Skeleton } from '../solver/solveSkeleton';
@@ -38,7 +38,7 @@ const MAXIMUM_SIDEWAYS_COMPONENT = 0.6;
 function measureLimb(skeleton: Skeleton, limb: Limb): Measurement[] {
   const { root, angles } = skeleton.limbs[limb.name];
   const limits = limb.isArm ? ARM_LIMITS : LEG_LIMITS;
-  const [forward, up, right] = toLocalVector(
+  const [forward, up, right] = convertToLocalVector(
     getLimbRoot(skeleton.trunk, limb).basis,
     root.basis.up,
   );

@@ -83,8 +83,8 @@ export function createBoneOutline(
   ];
 }
 
-/** A sliver inside the upper (1) or lower (-1) edge that tapers to both ends. */
-export function createEdgeSliver(
+/** A thin strip inside the upper (1) or lower (-1) edge that tapers to both ends. */
+export function createEdgeShadeOutline(
   sections: readonly Section[],
   edgeSign: number,
   widthRatio: number,

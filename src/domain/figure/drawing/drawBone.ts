@@ -1,11 +1,11 @@
 import type { LimbRow, LimbStyle } from '../artwork/bodyStyles';
-import { darkenColor, shadeSkin } from '../artwork/palette';
+import { darkenColor, shadeSkin } from '../artwork/colorMixing';
 import { getCyclicElement } from '../geometry/arrays';
 import { createEllipse } from '../geometry/outlines';
 import type { Vector } from '../geometry/vectors';
 import {
   createBoneOutline,
-  createEdgeSliver,
+  createEdgeShadeOutline,
   getLimbSections,
   getRadius,
 } from './boneOutlines';
@@ -43,8 +43,8 @@ function createLayerShapes(
       ? shadeSkin(color)
       : darkenColor(color, GARMENT_SHADE);
   // Shaded edges keep overlapping limbs of one colour apart.
-  const slivers = [1, -1].map(edgeSign => ({
-    outline: createEdgeSliver(
+  const edgeShades = [1, -1].map(edgeSign => ({
+    outline: createEdgeShadeOutline(
       sections,
       edgeSign,
       edgeSign === -profileSign ? 0.3 : 0,
@@ -54,7 +54,7 @@ function createLayerShapes(
   }));
   return [
     { outline: createBoneOutline(sections, Infinity, endCapLength), color },
-    ...slivers,
+    ...edgeShades,
   ];
 }
 

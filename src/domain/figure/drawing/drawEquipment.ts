@@ -3,17 +3,13 @@ import type {
   Dumbbells,
   Layer,
 } from '../equipment/equipmentItem';
-import { toRadians } from '../geometry/angles';
+import { convertToRadians } from '../geometry/angles';
 import { ARMS } from '../solver/anatomy';
 import { isFist } from '../solver/keyframes';
 import type { Skeleton } from '../solver/solveSkeleton';
 import { drawHand } from './drawExtremities';
-import {
-  drawBarbell,
-  drawDumbbell,
-  drawJumpRope,
-  drawKettlebell,
-} from './drawHeldEquipment';
+import { drawBarbell, drawDumbbell, drawKettlebell } from './drawHeldEquipment';
+import { drawJumpRope } from './drawJumpRope';
 import { drawArrow, drawBar, drawDisc, drawPolygon } from './drawPrimitives';
 import type { Scene } from './scene';
 import type { Sprite } from './sprite';
@@ -28,7 +24,7 @@ function drawFarHand(scene: Scene, skeleton: Skeleton): Sprite {
   return drawHand(scene, skeleton, ARMS[1]);
 }
 
-function layerDumbbells(
+function drawDumbbells(
   scene: Scene,
   skeleton: Skeleton,
   item: Dumbbells,
@@ -37,11 +33,11 @@ function layerDumbbells(
   return arms.flatMap((arm): LayeredSprites[] => {
     const grip = skeleton.joints[arm.name];
     const { farPlate, handle, nearPlate } = drawDumbbell(scene, grip, item);
-    const overHand =
+    const nearPlateLayer =
       scene.partOrder[scene.partOrder.indexOf(arm.lowerPart) + 1] ?? 'front';
     return [
       [arm.lowerPart, [handle, ...farPlate]],
-      [overHand, nearPlate],
+      [nearPlateLayer, nearPlate],
     ];
   });
 }
@@ -53,7 +49,7 @@ export function drawEquipmentItem(
   item: DrawableItem,
   loopFraction: number,
 ): LayeredSprites[] {
-  const oscillation = Math.cos(toRadians(loopFraction * 360));
+  const oscillation = Math.cos(convertToRadians(loopFraction * 360));
   switch (item.type) {
     case 'bar': {
       const bar = drawBar(scene, skeleton, item, oscillation);
@@ -71,7 +67,7 @@ export function drawEquipmentItem(
     case 'kettlebell':
       return [[GRIP_LAYER, [drawKettlebell(scene, skeleton)]]];
     case 'dumbbells':
-      return layerDumbbells(scene, skeleton, item);
+      return drawDumbbells(scene, skeleton, item);
     case 'barbell': {
       const { farPlate, handle, nearPlate } = drawBarbell(
         scene,

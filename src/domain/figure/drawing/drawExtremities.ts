@@ -1,3 +1,4 @@
+import { clampNumber } from '../../numbers';
 import {
   BARE_FOOT,
   FIST,
@@ -6,7 +7,7 @@ import {
   type PaintedOutlines,
 } from '../artwork/extremityOutlines';
 import { getClearance } from '../equipment/clearance';
-import { clampNumber, getAngle, getArcsine } from '../geometry/angles';
+import { getAngle, getArcsine } from '../geometry/angles';
 import { addLocalVector, pitchBasis } from '../geometry/basis';
 import { getPlanarLength, ORIGIN, type Vector } from '../geometry/vectors';
 import { CONTACT_RADIUS, type Joint, type Limb } from '../solver/anatomy';

@@ -1,5 +1,6 @@
+import { shadeSkin } from '../artwork/colorMixing';
 import { FACES, type HeadView } from '../artwork/headOutlines';
-import { EYE_COLOR, shadeSkin } from '../artwork/palette';
+import { EYE_COLOR } from '../artwork/palette';
 import { getAngle } from '../geometry/angles';
 import { createEllipse, type Outline } from '../geometry/outlines';
 import type { Joint } from '../solver/anatomy';

@@ -1,23 +1,13 @@
-import { getMaterialColor, lightenColor } from '../artwork/palette';
+import { lightenColor } from '../artwork/colorMixing';
+import { getMaterialColor } from '../artwork/palette';
 import type { Barbell, Dumbbells } from '../equipment/equipmentItem';
-import { getAngle, toRadians } from '../geometry/angles';
-import { createFractions } from '../geometry/arrays';
+import { getAngle } from '../geometry/angles';
 import { WORLD_BASIS } from '../geometry/basis';
-import {
-  createEllipse,
-  createRoundedStrip,
-  type OutlinePoint,
-} from '../geometry/outlines';
-import {
-  addVector,
-  getDistance,
-  getPlanarLength,
-  type Vector,
-} from '../geometry/vectors';
+import { createEllipse, createRoundedStrip } from '../geometry/outlines';
+import { addVector, getPlanarLength, type Vector } from '../geometry/vectors';
 import type { Joint } from '../solver/anatomy';
 import type { Skeleton } from '../solver/solveSkeleton';
 import { resolveAnchor } from '../equipment/anchors';
-import { createCurve } from './drawPrimitives';
 import { projectVector, type Scene } from './scene';
 import { createTransform, type Sprite } from './sprite';
 
@@ -37,7 +27,6 @@ interface WeightSprites {
 const DUMBBELL_SIZE = { halfLength: 15.5, plateOffset: 10, plateRadius: 7.5 };
 const PLATE_HALF_THICKNESS = 3.4;
 const WORLD_AXES = { x: WORLD_BASIS.forward, z: WORLD_BASIS.right };
-const ROPE_SIZE = { halfWidth: 36, height: 100 };
 
 /** A cylinder: its rear face, its side and its front face. `axis` is projected and points at the viewer. */
 function drawPlate(
@@ -184,42 +173,6 @@ export function drawKettlebell(scene: Scene, skeleton: Skeleton): Sprite {
         outline: createEllipse(18, 0, 10.5),
         color: getMaterialColor('pad', scene.palette),
       },
-    ],
-  };
-}
-
-/** `oscillation` is 1 with the rope overhead and -1 with it under the feet. */
-export function drawJumpRope(
-  scene: Scene,
-  skeleton: Skeleton,
-  oscillation: number,
-): Sprite {
-  const { rightHand, leftHand } = skeleton.joints;
-  const { position } = resolveAnchor(skeleton, { joint: 'hands' });
-  const halfWidth = getDistance(rightHand.position, leftHand.position) / 2;
-  const sign = oscillation < 0 ? -1 : 1;
-  const getPoint = (fraction: number): OutlinePoint => {
-    const radians = toRadians(fraction * 180);
-    const bulge = 1 + 0.25 * Math.sin(radians);
-    return [
-      ROPE_SIZE.halfWidth * Math.cos(radians) * bulge,
-      sign * ROPE_SIZE.height * Math.sin(radians),
-    ];
-  };
-  return {
-    transform: createTransform(
-      projectVector(scene, position),
-      0,
-      halfWidth / ROPE_SIZE.halfWidth,
-      Math.abs(oscillation),
-    ),
-    variant: sign,
-    createShapes: () => [
-      createCurve(
-        createFractions(12).map(getPoint),
-        getMaterialColor('metal', scene.palette),
-        1.6,
-      ),
     ],
   };
 }

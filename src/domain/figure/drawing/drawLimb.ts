@@ -1,4 +1,4 @@
-import { darkenColor } from '../artwork/palette';
+import { darkenColor } from '../artwork/colorMixing';
 import type { Limb } from '../solver/anatomy';
 import type { Skeleton } from '../solver/solveSkeleton';
 import { drawBone } from './drawBone';

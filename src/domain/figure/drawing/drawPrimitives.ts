@@ -1,21 +1,21 @@
 import { getMaterialColor } from '../artwork/palette';
 import type { Arrow, Bar, Disc, Polygon } from '../equipment/equipmentItem';
-import { getAngle, toRadians } from '../geometry/angles';
+import { convertToRadians, getAngle } from '../geometry/angles';
 import { createFractions, getCyclicElement } from '../geometry/arrays';
+import { getConvexHull } from '../geometry/convexHull';
 import {
   createEllipse,
   createRoundedStrip,
-  getConvexHull,
   roundCorners,
   type Outline,
   type OutlinePoint,
 } from '../geometry/outlines';
 import {
   addVector,
+  convertToVector,
   getPlanarLength,
   ORIGIN,
   subtractVector,
-  toVector,
   type Position,
 } from '../geometry/vectors';
 import type { Skeleton } from '../solver/solveSkeleton';
@@ -51,7 +51,7 @@ function projectPoints(
   return positions.map(position => {
     const point = projectVector(
       scene,
-      addVector(toVector(position), [0, 0, zOffset]),
+      addVector(convertToVector(position), [0, 0, zOffset]),
     );
     return [point[0], point[1]];
   });
@@ -73,7 +73,7 @@ export function createCurve(
 function createWave(length: number, amplitude: number): Outline {
   return createFractions(16).map(fraction => [
     fraction * length,
-    amplitude * fraction * Math.sin(toRadians(fraction * 720)),
+    amplitude * fraction * Math.sin(convertToRadians(fraction * 720)),
   ]);
 }
 

@@ -1,6 +1,6 @@
 import type { TorsoRow } from '../artwork/bodyStyles';
-import { shadeSkin } from '../artwork/palette';
-import { getAngle, getArcsine, toRadians } from '../geometry/angles';
+import { shadeSkin } from '../artwork/colorMixing';
+import { convertToRadians, getAngle, getArcsine } from '../geometry/angles';
 import { getCyclicElement } from '../geometry/arrays';
 import { addVector } from '../geometry/vectors';
 import { NECK_LENGTH, SPINE_FRACTIONS, SPINE_LENGTH } from '../solver/anatomy';
@@ -60,7 +60,7 @@ function drawFlatSegment(
   hasStartCap: boolean,
 ): Sprite {
   const variant = Math.round(getArcsine(facing) / AZIMUTH_STEP);
-  const drawnFacing = Math.sin(toRadians(variant * AZIMUTH_STEP));
+  const drawnFacing = Math.sin(convertToRadians(variant * AZIMUTH_STEP));
   const endRow =
     rows.find(row => row[0] === endFraction) ?? getCyclicElement(rows, -1);
   const getEndRadius = (rowFacing: number): number =>
@@ -93,7 +93,7 @@ function drawForeshortenedSegment(
     Math.round(angle / SILHOUETTE_STEP) * SILHOUETTE_STEP;
   const drawnTilt = roundAngle(tilt);
   const drawnAzimuth = roundAngle(
-    getAngle(facing * Math.cos(toRadians(tilt)), forwardDepth),
+    getAngle(facing * Math.cos(convertToRadians(tilt)), forwardDepth),
   );
   return {
     transform: { ...span, scaleX: 1 },

@@ -1,26 +1,22 @@
+import { getMean } from '../../numbers';
 import type { Appearance } from '../artwork/appearance';
 import { createPalette, type Palette } from '../artwork/palette';
 import type { CameraAngles, Demonstration } from '../demonstration';
 import type { DrawableItem } from '../equipment/equipmentItem';
 import { expandEquipment } from '../equipment/expandEquipment';
-import { listSolids, type Solid } from '../equipment/furniture';
-import { getMean } from '../geometry/arrays';
+import { listSolids, type Solid } from '../equipment/solids';
 import {
+  convertToLocalVector,
   rollBasis,
-  toLocalVector,
   WORLD_BASIS,
   yawBasis,
   type Basis,
 } from '../geometry/basis';
 import { getDotProduct, type Vector } from '../geometry/vectors';
-import {
-  LIMBS,
-  type BodyPart,
-  type JointName,
-  type Limb,
-} from '../solver/anatomy';
+import type { BodyPart, Limb } from '../solver/anatomy';
 import { mirrorName } from '../solver/keyframes';
 import type { Skeleton } from '../solver/solveSkeleton';
+import { overridePartOrder, PROFILE_THRESHOLD, sortParts } from './partOrder';
 
 /** Everything about a picture that stays the same in all of its frames. */
 export interface Scene {
@@ -49,10 +45,7 @@ const NAMED_VIEWS = {
   back: { yaw: -90 },
   top: { yaw: 0, pitch: 90 },
 } satisfies Record<string, CameraAngles>;
-const PROFILE_THRESHOLD = 0.6;
 const FAR_SIDE_SHADOW = 0.25;
-/** From the front, a limb covers the torso unless it is this far behind it. */
-const DEPTH_BIAS = { arm: 16, leg: 8 };
 
 function createCamera({ view = 'side' }: Demonstration): Basis {
   const { yaw, pitch = 0 }: CameraAngles =
@@ -62,55 +55,7 @@ function createCamera({ view = 'side' }: Demonstration): Basis {
 
 /** The picture's x and y, and the distance toward the viewer. */
 export function projectVector(scene: Scene, vector: Vector): Vector {
-  return toLocalVector(scene.camera, vector);
-}
-
-/** Positive where the limb covers the torso. `sideness` is 1 in a pure profile. */
-function getLimbDepth(
-  limb: Limb,
-  getJointDepth: (joint: JointName) => number,
-  sideness: number,
-): number {
-  const chestDepth = getJointDepth('chest');
-  const parentDepth = limb.isArm ? chestDepth : getJointDepth('hip');
-  if (sideness > PROFILE_THRESHOLD) {
-    return getJointDepth(limb.rootJoint) - parentDepth;
-  }
-  const joints = [limb.rootJoint, limb.middleJoint, limb.endJoint];
-  const bias =
-    DEPTH_BIAS[limb.isArm ? 'arm' : 'leg'] * (1 - sideness / PROFILE_THRESHOLD);
-  return (
-    getMean(joints.map(getJointDepth)) -
-    Math.max(parentDepth, chestDepth) +
-    bias
-  );
-}
-
-function sortParts(
-  getJointDepth: (joint: JointName) => number,
-  sideness: number,
-): BodyPart[] {
-  const trunkParts: BodyPart[] = ['torso', 'head'];
-  const limbGroups = LIMBS.map(limb => ({
-    parts: limb.isArm
-      ? [limb.upperPart, limb.lowerPart]
-      : [limb.lowerPart, limb.upperPart],
-    depth: getLimbDepth(limb, getJointDepth, sideness),
-  }));
-  return [{ parts: trunkParts, depth: 0 }, ...limbGroups]
-    .sort((first, second) => first.depth - second.depth)
-    .flatMap(group => group.parts);
-}
-
-function overrideOrder(
-  parts: readonly BodyPart[],
-  backParts: readonly BodyPart[],
-  frontParts: readonly BodyPart[],
-): BodyPart[] {
-  const middleParts = parts.filter(
-    part => !backParts.includes(part) && !frontParts.includes(part),
-  );
-  return [...backParts, ...middleParts, ...frontParts];
+  return convertToLocalVector(scene.camera, vector);
 }
 
 /** `skeletons` are the poses that the ground and the drawing order must suit. */
@@ -142,7 +87,7 @@ export function createScene(
     joint => getMeanDepth(({ joints }) => joints[joint].position),
     Math.abs(rightDepth),
   );
-  const partOrder = overrideOrder(sortedParts, backParts, frontParts);
+  const partOrder = overridePartOrder(sortedParts, backParts, frontParts);
 
   return {
     camera,
@@ -161,7 +106,7 @@ export function createScene(
     isTorsoReceding: getMeanDepth(({ trunk }) => trunk.hip.basis.up) < -0.4,
     partOrder,
     secondHalfPartOrder: demonstration.isAlternating
-      ? overrideOrder(
+      ? overridePartOrder(
           sortedParts,
           backParts.map(mirrorName),
           frontParts.map(mirrorName),

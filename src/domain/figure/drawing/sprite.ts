@@ -1,4 +1,4 @@
-import { getAngle, toRadians } from '../geometry/angles';
+import { convertToRadians, getAngle } from '../geometry/angles';
 import type { Outline } from '../geometry/outlines';
 import type { Vector } from '../geometry/vectors';
 
@@ -70,7 +70,7 @@ export function createSpanTransform(
 
 /** The component of a projected vector along the y axis of a sprite at `angle`. */
 export function getCrossComponent(vector: Vector, angle: number): number {
-  const radians = toRadians(angle);
+  const radians = convertToRadians(angle);
   return vector[1] * Math.cos(radians) - vector[0] * Math.sin(radians);
 }
 
@@ -78,8 +78,8 @@ export function transformOutline(
   outline: Outline,
   { x, y, angle, scaleX, scaleY }: Transform,
 ): Outline {
-  const cosine = Math.cos(toRadians(angle));
-  const sine = Math.sin(toRadians(angle));
+  const cosine = Math.cos(convertToRadians(angle));
+  const sine = Math.sin(convertToRadians(angle));
   return outline.map(point => [
     x + point[0] * scaleX * cosine - point[1] * scaleY * sine,
     y + point[0] * scaleX * sine + point[1] * scaleY * cosine,

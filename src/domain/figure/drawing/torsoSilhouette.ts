@@ -1,10 +1,7 @@
 import type { TorsoRow } from '../artwork/bodyStyles';
 import { createFractions } from '../geometry/arrays';
-import {
-  getConvexHull,
-  type Outline,
-  type OutlinePoint,
-} from '../geometry/outlines';
+import { getConvexHull } from '../geometry/convexHull';
+import type { Outline, OutlinePoint } from '../geometry/outlines';
 import { getDirection } from '../geometry/vectors';
 import { SPINE_LENGTH } from '../solver/anatomy';
 

@@ -1,6 +1,10 @@
 import type { Anchor, JointAnchor } from './equipmentItem';
 import { addLocalVector, WORLD_BASIS } from '../geometry/basis';
-import { interpolateVector, ORIGIN, toVector } from '../geometry/vectors';
+import {
+  convertToVector,
+  interpolateVector,
+  ORIGIN,
+} from '../geometry/vectors';
 import type { Joint } from '../solver/anatomy';
 import type { Skeleton } from '../solver/solveSkeleton';
 
@@ -10,7 +14,7 @@ export function isJointAnchor(anchor: Anchor): anchor is JointAnchor {
 
 export function resolveAnchor({ joints }: Skeleton, anchor: Anchor): Joint {
   if (!isJointAnchor(anchor)) {
-    return { position: toVector(anchor), basis: WORLD_BASIS };
+    return { position: convertToVector(anchor), basis: WORLD_BASIS };
   }
   const { rightHand, leftHand } = joints;
   const joint =
@@ -25,6 +29,6 @@ export function resolveAnchor({ joints }: Skeleton, anchor: Anchor): Joint {
         }
       : joints[anchor.joint];
   const basis = anchor.isRotating ? joint.basis : WORLD_BASIS;
-  const offset = toVector(anchor.offset ?? ORIGIN);
+  const offset = convertToVector(anchor.offset ?? ORIGIN);
   return { position: addLocalVector(joint.position, basis, offset), basis };
 }

@@ -1,5 +1,5 @@
 import type { Vector } from '../geometry/vectors';
-import type { Solid } from './furniture';
+import type { Solid } from './solids';
 
 /** Height of `point` over the floor or the solid under it; negative inside either. */
 export function getClearance(solids: readonly Solid[], point: Vector): number {

@@ -1,7 +1,7 @@
+import { clampNumber } from '../../numbers';
 import type { Demonstration } from '../demonstration';
-import { clampNumber } from '../geometry/angles';
 import { addLocalVector, pitchBasis, WORLD_BASIS } from '../geometry/basis';
-import { ORIGIN, toVector, type Vector } from '../geometry/vectors';
+import { convertToVector, ORIGIN, type Vector } from '../geometry/vectors';
 import { LIMBS, type JointName } from '../solver/anatomy';
 import { findWorldTarget } from '../solver/keyframes';
 import type { Skeleton } from '../solver/solveSkeleton';
@@ -93,7 +93,7 @@ function listBasePoints(item: DrawableItem): Vector[] {
     ...(item.type === 'polygon' && !item.at ? item.points : []),
   ];
   return anchors
-    .flatMap(anchor => (isJointAnchor(anchor) ? [] : [toVector(anchor)]))
+    .flatMap(anchor => (isJointAnchor(anchor) ? [] : [convertToVector(anchor)]))
     .filter(point => point[1] <= MAXIMUM_BASE_HEIGHT);
 }
 

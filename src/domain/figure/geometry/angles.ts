@@ -1,24 +1,10 @@
+import { clampNumber } from '../../numbers';
+
 /** Every angle in the figure modules is in degrees. */
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
-export function toRadians(degrees: number): number {
+export function convertToRadians(degrees: number): number {
   return degrees * RADIANS_PER_DEGREE;
-}
-
-export function clampNumber(
-  value: number,
-  minimum: number,
-  maximum: number,
-): number {
-  return Math.max(minimum, Math.min(maximum, value));
-}
-
-export function interpolateNumber(
-  from: number,
-  to: number,
-  progress: number,
-): number {
-  return from + (to - from) * progress;
 }
 
 /** The direction of (x, y): 0 is +x and 90 is +y. */

@@ -19,7 +19,3 @@ export function createFractions(intervalCount: number): number[] {
     (_, index) => index / intervalCount,
   );
 }
-
-export function getMean(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
-}

@@ -1,4 +1,4 @@
-import { toRadians } from './angles';
+import { convertToRadians } from './angles';
 import { addVector, getDotProduct, type Vector } from './vectors';
 
 /** An orientation, as three orthonormal axes. */
@@ -18,7 +18,7 @@ function rotateAxis(axis: Vector, toward: Vector, angle: number): Vector {
   if (angle === 0) {
     return axis;
   }
-  const radians = toRadians(angle);
+  const radians = convertToRadians(angle);
   const cosine = Math.cos(radians);
   const sine = Math.sin(radians);
   return [
@@ -56,7 +56,7 @@ export function rollBasis(basis: Basis, angle: number): Basis {
 }
 
 /** The [forward, up, right] components of a world vector. */
-export function toLocalVector(basis: Basis, vector: Vector): Vector {
+export function convertToLocalVector(basis: Basis, vector: Vector): Vector {
   return [
     getDotProduct(vector, basis.forward),
     getDotProduct(vector, basis.up),

@@ -1,5 +1,5 @@
-import { toRadians } from './angles';
 import { getCyclicElement } from './arrays';
+import { getDirection } from './vectors';
 
 /** A point in the picture, y up. An outline curves through every point that is not a corner. */
 export type OutlinePoint = readonly [x: number, y: number, isCorner?: boolean];
@@ -22,8 +22,8 @@ export function createEllipse(
   radiusY = radiusX,
 ): Outline {
   return Array.from({ length: CIRCLE_POINT_COUNT }, (_, index) => {
-    const radians = toRadians((360 * index) / CIRCLE_POINT_COUNT);
-    return [x + radiusX * Math.cos(radians), y + radiusY * Math.sin(radians)];
+    const direction = getDirection((360 * index) / CIRCLE_POINT_COUNT);
+    return [x + radiusX * direction[0], y + radiusY * direction[1]];
   });
 }
 
@@ -41,7 +41,7 @@ export function roundCorners(polygon: Outline, radius: number): Outline {
       getPointDistance(corner, previous) / 2,
       getPointDistance(corner, next) / 2,
     );
-    const moveToward = (neighbor: OutlinePoint): OutlinePoint => {
+    const getInsetPoint = (neighbor: OutlinePoint): OutlinePoint => {
       const scale = inset / (getPointDistance(corner, neighbor) || 1);
       return [
         corner[0] + (neighbor[0] - corner[0]) * scale,
@@ -49,8 +49,8 @@ export function roundCorners(polygon: Outline, radius: number): Outline {
         true,
       ];
     };
-    const start = moveToward(previous);
-    const end = moveToward(next);
+    const start = getInsetPoint(previous);
+    const end = getInsetPoint(next);
     const middle: OutlinePoint = [
       0.42 * corner[0] + 0.29 * (start[0] + end[0]),
       0.42 * corner[1] + 0.29 * (start[1] + end[1]),
@@ -75,37 +75,6 @@ export function createRoundedStrip(
     ],
     radius,
   );
-}
-
-function isLeftTurn(chain: Outline, point: OutlinePoint): boolean {
-  const first = getCyclicElement(chain, -2);
-  const second = getCyclicElement(chain, -1);
-  const area =
-    (second[0] - first[0]) * (point[1] - first[1]) -
-    (second[1] - first[1]) * (point[0] - first[0]);
-  return area > 1e-6;
-}
-
-function createHullChain(sortedPoints: Outline): Outline {
-  const chain: OutlinePoint[] = [];
-  for (const point of sortedPoints) {
-    while (chain.length >= 2 && !isLeftTurn(chain, point)) {
-      chain.pop();
-    }
-    chain.push(point);
-  }
-  return chain.slice(0, -1);
-}
-
-/** Andrew's monotone chain. Rounding makes the points of an edge-on face tie. */
-export function getConvexHull(points: Outline): Outline {
-  const sortedPoints = points
-    .map((point): OutlinePoint => [Math.round(point[0] * 100) / 100, point[1]])
-    .sort((first, second) => first[0] - second[0] || first[1] - second[1]);
-  return [
-    ...createHullChain(sortedPoints),
-    ...createHullChain(sortedPoints.reverse()),
-  ];
 }
 
 export function isClockwise(outline: Outline): boolean {

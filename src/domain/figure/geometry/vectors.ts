@@ -1,4 +1,5 @@
-import { interpolateNumber, toRadians } from './angles';
+import { interpolateNumber } from '../../numbers';
+import { convertToRadians } from './angles';
 
 /** Centimetres. A standing figure faces +x, +y is up and +z is its right side. */
 export type Vector = readonly [x: number, y: number, z: number];
@@ -8,13 +9,13 @@ export type Position = readonly [x: number, y: number, z?: number];
 
 export const ORIGIN: Vector = [0, 0, 0];
 
-export function toVector(position: Position, defaultZ = 0): Vector {
+export function convertToVector(position: Position, defaultZ = 0): Vector {
   return [position[0], position[1], position[2] ?? defaultZ];
 }
 
 /** The unit vector at `angle` in the x-y plane. */
 export function getDirection(angle: number): Vector {
-  const radians = toRadians(angle);
+  const radians = convertToRadians(angle);
   return [Math.cos(radians), Math.sin(radians), 0];
 }
 

@@ -1,5 +1,6 @@
+import { interpolateNumber } from '../../numbers';
 import type { LimbAngles, LimbPose } from '../demonstration';
-import { interpolateNumber, wrapAngle } from '../geometry/angles';
+import { wrapAngle } from '../geometry/angles';
 import { addVector, interpolateVector } from '../geometry/vectors';
 import type { Limb } from './anatomy';
 import { getTargetPosition, MIDDLE_ROOT_FLEXION } from './inverseKinematics';
@@ -53,7 +54,7 @@ export function interpolateLimb(
   progress: number,
   arcOffset: number,
 ): LimbPose {
-  const interpolate = (start = 0, end = 0): number =>
+  const interpolateAngle = (start = 0, end = 0): number =>
     interpolateNumber(start, end, progress);
   const fromPose = from.pose.limbs[limb.name];
   const toPose = to.pose.limbs[limb.name];
@@ -74,8 +75,10 @@ export function interpolateLimb(
     return {
       at: addVector(position, [0, arcOffset, 0]),
       relativeTo: fromPose.relativeTo,
-      pitch: hasPitch ? interpolate(fromPose.pitch, toPose.pitch) : undefined,
-      turnout: interpolate(fromPose.turnout, toPose.turnout),
+      pitch: hasPitch
+        ? interpolateAngle(fromPose.pitch, toPose.pitch)
+        : undefined,
+      turnout: interpolateAngle(fromPose.turnout, toPose.turnout),
       pole:
         (fromPose.pole ?? toPose.pole) && fromPole && toPole
           ? interpolateVector(fromPole, toPole, progress)
@@ -90,10 +93,10 @@ export function interpolateLimb(
       ? wrapAngle(end.angle, start.angle)
       : end.angle;
   return {
-    angle: interpolate(start.angle, endAngle) + arcOffset,
-    spread: interpolate(start.spread, end.spread),
-    rotation: interpolate(start.rotation, end.rotation),
-    flexion: interpolate(start.flexion, end.flexion),
-    endFlexion: interpolate(start.endFlexion, end.endFlexion),
+    angle: interpolateAngle(start.angle, endAngle) + arcOffset,
+    spread: interpolateAngle(start.spread, end.spread),
+    rotation: interpolateAngle(start.rotation, end.rotation),
+    flexion: interpolateAngle(start.flexion, end.flexion),
+    endFlexion: interpolateAngle(start.endFlexion, end.endFlexion),
   };
 }

@@ -7,21 +7,21 @@ import {
 } from '../geometry/angles';
 import {
   addLocalVector,
+  convertToLocalVector,
   pitchBasis,
-  toLocalVector,
   WORLD_BASIS,
   yawBasis,
   type Basis,
 } from '../geometry/basis';
 import {
   addVector,
+  convertToVector,
   getCrossProduct,
   getDistance,
   normalizeVector,
   ORIGIN,
   scaleVector,
   subtractVector,
-  toVector,
   type Vector,
 } from '../geometry/vectors';
 import {
@@ -50,7 +50,7 @@ function getTargetBasis(limb: Limb, target: LimbTarget, space: Basis): Basis {
 }
 
 export function getTargetPosition(limb: Limb, target: LimbTarget): Vector {
-  return toVector(target.at, limb.sideSign * limb.rootOffset);
+  return convertToVector(target.at, limb.sideSign * limb.rootOffset);
 }
 
 /** Where a world target puts the wrist, the centre of the fist or the ankle. */
@@ -99,12 +99,15 @@ function getRootAngles(
   limb: Limb,
   upperBasis: Basis,
 ): Required<Pick<LimbAngles, 'angle' | 'spread' | 'rotation'>> {
-  const up = toLocalVector(getLimbRoot(trunk, limb).basis, upperBasis.up);
+  const up = convertToLocalVector(
+    getLimbRoot(trunk, limb).basis,
+    upperBasis.up,
+  );
   const spread = getArcsine(-limb.sideSign * up[2]);
   const angle =
     getRestAngle(trunk, limb) +
     wrapAngle(getAngle(up[1], -up[0]), MIDDLE_ROOT_FLEXION);
-  const forward = toLocalVector(
+  const forward = convertToLocalVector(
     getSwingBasis(trunk, limb, angle, spread),
     upperBasis.forward,
   );
@@ -127,7 +130,7 @@ export function solveTargetedLimb(
   const distance = getDistance(root.position, effector);
   const axis = normalizeVector(subtractVector(effector, root.position));
   const pole = target.pole
-    ? addLocalVector(ORIGIN, space, toVector(target.pole))
+    ? addLocalVector(ORIGIN, space, convertToVector(target.pole))
     : getDefaultPole(limb, target, root.basis, axis);
 
   const bendSign = limb.isArm ? -1 : 1;
@@ -152,7 +155,7 @@ export function solveTargetedLimb(
   const endBasis = isNeutral
     ? neutralBasis
     : getTargetBasis(limb, target, space);
-  const endDirection = toLocalVector(neutralBasis, endBasis.forward);
+  const endDirection = convertToLocalVector(neutralBasis, endBasis.forward);
   return {
     root: { position: root.position, basis: upperBasis },
     middle: { position: middle, basis: lowerBasis },
@@ -165,7 +168,7 @@ export function solveTargetedLimb(
       flexion,
       endFlexion: getAngle(endDirection[0], endDirection[1]),
     },
-    pole: normalizeVector(toLocalVector(space, pole)),
+    pole: normalizeVector(convertToLocalVector(space, pole)),
     reachError: Math.max(0, distance - reach),
   };
 }

@@ -1,8 +1,8 @@
 import { addLocalVector } from '../geometry/basis';
 import {
+  convertToVector,
   ORIGIN,
   subtractVector,
-  toVector,
   type Vector,
 } from '../geometry/vectors';
 import {
@@ -71,7 +71,7 @@ function findPinnedHip(pose: ResolvedPose): Vector | undefined {
   const torso = pose.torso === 'auto' ? 0 : pose.torso;
   const { joints } = buildSkeleton(pose, torso, ORIGIN);
   const { position } = joints[pose.pin.joint];
-  return subtractVector(toVector(pose.pin.at, position[2]), position);
+  return subtractVector(convertToVector(pose.pin.at, position[2]), position);
 }
 
 export function solveSkeleton(pose: ResolvedPose): Skeleton {

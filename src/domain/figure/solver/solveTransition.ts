@@ -1,4 +1,5 @@
-import { getAngle, interpolateNumber, wrapAngle } from '../geometry/angles';
+import { interpolateNumber } from '../../numbers';
+import { getAngle, wrapAngle } from '../geometry/angles';
 import {
   addVector,
   getDirection,

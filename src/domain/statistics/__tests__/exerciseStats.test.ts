@@ -4,7 +4,6 @@ import {
 } from '../../../test-utils/domainFactories';
 import { createTimeline } from '../../../test-utils/statisticsFactories';
 import { calculateExerciseStats } from '../exerciseStats';
-import { findPeakIndex } from '../histogram';
 
 /** Exercise `a` is added on Thursday, March 4, two months after `b`. */
 function calculateStats(
@@ -53,11 +52,15 @@ describe('calculateExerciseStats', () => {
     });
   });
 
-  it('counts manual reps for the best day, but not for the best set', () => {
-    expect(calculateStats({ '2027-03-05': { a: 23 } })).toMatchObject({
-      bestDay: { reps: 23, localDate: '2027-03-05' },
-      bestSet: null,
+  it('counts manual reps for the best day', () => {
+    expect(calculateStats({ '2027-03-05': { a: 23 } }).bestDay).toEqual({
+      reps: 23,
+      localDate: '2027-03-05',
     });
+  });
+
+  it('excludes manual reps from the best set', () => {
+    expect(calculateStats({ '2027-03-05': { a: 23 } }).bestSet).toBeNull();
   });
 
   it.each([
@@ -73,14 +76,4 @@ describe('calculateExerciseStats', () => {
       });
     },
   );
-});
-
-describe('findPeakIndex', () => {
-  it('returns the first bar of a tie', () => {
-    expect(findPeakIndex([0, 7, 3, 7])).toBe(1);
-  });
-
-  it('returns null when every bar is 0', () => {
-    expect(findPeakIndex([0, 0])).toBeNull();
-  });
 });

@@ -1,4 +1,4 @@
-import { calculateMascotProgress } from '../rewards/mascot';
+import { calculateMascotProgress } from '../mascot';
 
 describe('calculateMascotProgress', () => {
   it.each([
