@@ -13,11 +13,9 @@ export class FakeAds extends FailingFake implements Ads {
     linkUrl: 'https://ads.example/offer',
     altText: 'Sample banner',
   };
-  loadCount = 0;
   readonly openedBanners: AdBanner[] = [];
 
   loadBanner(): Promise<AdBanner> {
-    this.loadCount += 1;
     return this.runOperation('loadBanner', () => this.banner);
   }
 

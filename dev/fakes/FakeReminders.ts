@@ -40,7 +40,9 @@ export class FakeReminders extends FailingFake implements Reminders {
         );
       }
       this.pendingReminders.push(reminder);
-      this.pendingReminders.sort((a, b) => a.timestamp - b.timestamp);
+      this.pendingReminders.sort(
+        (first, second) => first.timestamp - second.timestamp,
+      );
     });
   }
 

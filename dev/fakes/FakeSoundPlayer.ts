@@ -3,6 +3,9 @@ import type { SoundName, SoundPlayer } from '../../src/services/SoundPlayer';
 import { FailingFake } from './FailingFake';
 import { waitForDelay } from './waitForDelay';
 
+/** How long a play occupies its player, by the clock. */
+const SOUND_DURATION_MS = 300;
+
 /** Makes the fake audible. */
 export interface AudioOutput {
   loadFile(soundName: SoundName): Promise<void>;
@@ -20,8 +23,6 @@ export class FakeSoundPlayer extends FailingFake implements SoundPlayer {
   readonly requestedSounds: SoundName[] = [];
   /** The requests that were audible: the sound was loaded and had an idle player. */
   readonly playedSounds: SoundName[] = [];
-  /** How long a play occupies its player, by the clock. */
-  soundDurationMs = 300;
   /** 0 starts no timer. */
   loadDelayMs = 0;
   private readonly clock: Pick<Clock, 'getNow'>;
@@ -57,7 +58,7 @@ export class FakeSoundPlayer extends FailingFake implements SoundPlayer {
     }
     const now = this.clock.getNow();
     const idleIndex = pool.startTimestamps.findIndex(
-      timestamp => Math.abs(now - timestamp) >= this.soundDurationMs,
+      timestamp => Math.abs(now - timestamp) >= SOUND_DURATION_MS,
     );
     if (idleIndex >= 0) {
       pool.startTimestamps[idleIndex] = now;

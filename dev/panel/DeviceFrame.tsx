@@ -7,6 +7,7 @@ import {
   type RefObject,
 } from 'react';
 import type { DeviceScreen } from './devices';
+import type { ColorScheme } from './getThemeVariables';
 
 const STAGE_MARGIN_PX = 56;
 
@@ -14,7 +15,7 @@ interface DeviceFrameProps {
   appUrl: string;
   iframeRef: RefObject<HTMLIFrameElement | null>;
   screen: DeviceScreen;
-  colorScheme: 'dark' | 'light';
+  colorScheme: ColorScheme;
   timeText: string;
   isInBackground: boolean;
   onResume: () => void;

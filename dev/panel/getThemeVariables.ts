@@ -1,10 +1,10 @@
 import type { CSSProperties } from 'react';
 import { darkColors, lightColors } from '../../src/theme/colors';
 
+export type ColorScheme = 'dark' | 'light';
+
 /** The app's colours, as the CSS variables that the panel's style sheets use. */
-export function getThemeVariables(
-  colorScheme: 'dark' | 'light',
-): CSSProperties {
+export function getThemeVariables(colorScheme: ColorScheme): CSSProperties {
   const colors = colorScheme === 'dark' ? darkColors : lightColors;
   const variables = {
     ...colors.categories,

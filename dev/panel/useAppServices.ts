@@ -4,9 +4,7 @@ import type { PreviewServices } from '../browser/createPreviewServices';
 const POLL_INTERVAL_MS = 250;
 
 /** Runs `change` on the app's services, then renders the panel again. */
-export type ChangeServices = (
-  change: (services: PreviewServices) => void,
-) => void;
+type ChangeServices = (change: (services: PreviewServices) => void) => void;
 
 export interface ServicesProps {
   services: PreviewServices;

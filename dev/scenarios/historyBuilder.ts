@@ -1,3 +1,7 @@
+import {
+  createRandomInteger,
+  type RandomInteger,
+} from '../../scripts/createRandomInteger';
 import type { DaySummary } from '../../src/domain/daySummary';
 import {
   applyGoalRevision,
@@ -18,7 +22,6 @@ import {
   ACTIVE_STORAGE_KEY,
   type StorageEntries,
 } from '../../src/storage/keys';
-import { createRandomInteger, type RandomInteger } from './createRandomInteger';
 import { listPastUnlocks } from './listPastUnlocks';
 
 export interface HistoryOptions {

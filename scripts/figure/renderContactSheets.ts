@@ -8,6 +8,7 @@ import {
 import { DEMONSTRATION_ENTRIES } from '../../src/data/demonstrations/findDemonstration';
 import { checkDemonstration } from '../../src/domain/figure/checks/checkDemonstration';
 import { solveKeyframes } from '../../src/domain/figure/solver/transitions';
+import { splitIntoBatches } from '../../src/storage/splitIntoBatches';
 import { darkColors, lightColors } from '../../src/theme/colors';
 import { formatContactSheet, type SheetRow } from './contactSheet';
 
@@ -57,11 +58,10 @@ async function writeSheets(
     throw new RangeError(`theme must be dark or light, received "${theme}"`);
   }
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
-  const sheetCount = Math.ceil(rows.length / ROWS_PER_SHEET);
   return Promise.all(
-    Array.from({ length: sheetCount }, async (_, index) => {
+    splitIntoBatches(rows, ROWS_PER_SHEET).map(async (sheetRows, index) => {
       const svg = formatContactSheet(
-        rows.slice(index * ROWS_PER_SHEET, (index + 1) * ROWS_PER_SHEET),
+        sheetRows,
         theme === 'dark' ? darkColors : lightColors,
       );
       const path = `${OUTPUT_DIRECTORY}/${name}-${theme}-${index + 1}.png`;
@@ -91,14 +91,14 @@ async function renderContactSheets(): Promise<void> {
     rows.forEach(printJoints);
   }
   const paths = await writeSheets(rows, name, values.theme);
-  const skippingCount = rows.filter(
+  const skippedCheckRowCount = rows.filter(
     row => row.demonstration.skippedChecks,
   ).length;
   console.log(
     [
       ...paths,
       ...failures,
-      `Animated: ${rows.length}, shared: ${exercises.length - rows.length}, with skipped checks: ${skippingCount}, check failures: ${failures.length}`,
+      `Animated: ${rows.length}, shared: ${exercises.length - rows.length}, with skipped checks: ${skippedCheckRowCount}, check failures: ${failures.length}`,
     ].join('\n'),
   );
   process.exitCode = failures.length > 0 ? 1 : 0;

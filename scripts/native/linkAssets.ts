@@ -30,24 +30,24 @@ function linkToXcode(project: XcodeProject, assetGroup: AssetGroup): void {
     throw new Error(`${PBXPROJ_PATH}: missing group ${xcodeGroupName}`);
   }
 
-  const fileRefs = group.props.children.filter(child =>
+  const fileReferences = group.props.children.filter(child =>
     PBXFileReference.is(child),
   );
-  fileRefs
-    .filter(fileRef => !existsSync(fileRef.getRealPath()))
-    .forEach(fileRef => fileRef.removeFromProject());
+  fileReferences
+    .filter(fileReference => !existsSync(fileReference.getRealPath()))
+    .forEach(fileReference => fileReference.removeFromProject());
 
   const targetAssets = listTargetAssets();
   for (const assetPath of listFiles(sourceDirectory, extension)) {
     const fileName = path.basename(assetPath);
-    const fileRef =
-      fileRefs.find(candidate => candidate.props.path === fileName) ??
+    const fileReference =
+      fileReferences.find(candidate => candidate.props.path === fileName) ??
       group.createFile({ path: fileName, sourceTree: '<group>' });
     for (const { targetName, assetPaths } of targetAssets) {
       if (assetPaths.includes(assetPath)) {
         getTarget(project, targetName)
           .getResourcesBuildPhase()
-          .ensureFile({ fileRef });
+          .ensureFile({ fileRef: fileReference });
       }
     }
   }

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { XMLParser } from 'fast-xml-parser';
 
 /** Maps attribute names to strings and child tag names to arrays, without namespace prefixes. */
-export interface XmlElement {
+interface XmlElement {
   [name: string]: string | XmlElement[] | undefined;
 }
 

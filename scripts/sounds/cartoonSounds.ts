@@ -55,13 +55,13 @@ export function renderBird(): Signal {
 }
 
 export function renderSpring(): Signal {
-  const pitch = createGlide(360, 640, 0.1);
-  const vibratoDepth = createDecayEnvelope(0.001, 0.2);
+  const getPitch = createGlide(360, 640, 0.1);
+  const getVibratoDepth = createDecayEnvelope(0.001, 0.2);
   return renderTone({
     duration: 0.28,
     frequency: time =>
-      pitch(time) *
-      (1 + 0.25 * vibratoDepth(time) * Math.sin(2 * Math.PI * 21 * time)),
+      getPitch(time) *
+      (1 + 0.25 * getVibratoDepth(time) * Math.sin(2 * Math.PI * 21 * time)),
     envelope: createDecayEnvelope(0.002, 0.11),
     harmonics: [1, 0.5, 0.25, 0.1],
   });

@@ -37,13 +37,13 @@ export function renderImpact(
 
 /** Higher harmonics start later and end earlier, as they do in a horn. */
 export function renderBrassNote(frequency: number, duration: number): Signal {
-  const pitch = createGlide(frequency * 0.95, frequency, 0.015);
+  const getPitch = createGlide(frequency * 0.95, frequency, 0.015);
   return mixTracks(
     BRASS_HARMONICS.map((gain, index) => ({
       gain,
       signal: renderTone({
         duration,
-        frequency: time => pitch(time) * (index + 1),
+        frequency: time => getPitch(time) * (index + 1),
         envelope: createSustainEnvelope(
           0.006 * (index + 1),
           duration * (0.35 + 0.05 * index),

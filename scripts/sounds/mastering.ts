@@ -1,5 +1,5 @@
 import { applyBandPass, applyHighPass } from './filters';
-import { mixTracks, toSampleCount, type Signal } from './signal';
+import { countSamples, mixTracks, type Signal } from './signal';
 
 const TARGET_LOUDNESS_DB = -14;
 const LOUDNESS_WINDOW_TIME = 0.1;
@@ -24,7 +24,7 @@ export function measureLoudness(signal: Signal): number {
       gain: 0.6,
     },
   ]);
-  const windowLength = toSampleCount(LOUDNESS_WINDOW_TIME);
+  const windowLength = countSamples(LOUDNESS_WINDOW_TIME);
   let windowEnergy = 0;
   let maxEnergy = 0;
   weighted.forEach((sample, index) => {

@@ -1,3 +1,4 @@
+import { createRandomInteger, RANDOM_MODULUS } from '../createRandomInteger';
 import { createDecayEnvelope, createSustainEnvelope } from './curves';
 import { applyBandPass } from './filters';
 import {
@@ -13,6 +14,7 @@ const { PI, sin } = Math;
 
 const FADE_IN_TIME = 0.0003;
 const FADE_OUT_RATIO = 0.25;
+const NOISE_SEED = 123_456_788;
 
 interface ToneOptions {
   duration: number;
@@ -79,19 +81,18 @@ export function renderModes(
   );
 }
 
-/** Band-limited noise from a Park-Miller generator with a fixed seed. */
+/** Band-limited noise that is the same on every run. */
 export function renderNoise({
   duration,
   centerFrequency,
   qFactor,
   envelope,
 }: NoiseOptions): Signal {
-  const modulus = 2 ** 31 - 1;
-  let state = 123_456_789;
-  const whiteNoise = renderSignal(duration, () => {
-    state = (state * 48_271) % modulus;
-    return (2 * state) / modulus - 1;
-  });
+  const getRandomInteger = createRandomInteger(NOISE_SEED);
+  const whiteNoise = renderSignal(
+    duration,
+    () => (2 * getRandomInteger(0, RANDOM_MODULUS - 1)) / RANDOM_MODULUS - 1,
+  );
   const noise = applyBandPass(whiteNoise, centerFrequency, qFactor);
   return fadeEdges(applyEnvelope(noise, envelope));
 }

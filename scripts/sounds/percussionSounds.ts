@@ -63,13 +63,13 @@ export function renderShaker(): Signal {
 }
 
 export function renderCowbell(): Signal {
-  const strike = createDecayEnvelope(0.0005, 0.012);
-  const resonance = createDecayEnvelope(0.0005, 0.07);
+  const getStrikeGain = createDecayEnvelope(0.0005, 0.012);
+  const getResonanceGain = createDecayEnvelope(0.0005, 0.07);
   const squareWaves = [555, 832].map(frequency => ({
     signal: renderTone({
       duration: 0.23,
       frequency: () => frequency,
-      envelope: time => strike(time) + 0.6 * resonance(time),
+      envelope: time => getStrikeGain(time) + 0.6 * getResonanceGain(time),
       harmonics: [1, 0, 0.45, 0, 0.25, 0, 0.12],
     }),
   }));

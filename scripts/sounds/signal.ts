@@ -12,13 +12,13 @@ interface Track {
   startTime?: number;
 }
 
-export function toSampleCount(duration: number): number {
+export function countSamples(duration: number): number {
   return Math.round(duration * SAMPLE_RATE);
 }
 
 /** Calls `getSample` once per sample, in order, so it may keep state. */
 export function renderSignal(duration: number, getSample: Curve): Signal {
-  return new Float64Array(toSampleCount(duration)).map((_, index) =>
+  return new Float64Array(countSamples(duration)).map((_, index) =>
     getSample(index / SAMPLE_RATE),
   );
 }
@@ -30,11 +30,11 @@ export function applyEnvelope(signal: Signal, envelope: Curve): Signal {
 /** The mix ends with the track that ends last. */
 export function mixTracks(tracks: readonly Track[]): Signal {
   const endIndexes = tracks.map(
-    ({ signal, startTime = 0 }) => toSampleCount(startTime) + signal.length,
+    ({ signal, startTime = 0 }) => countSamples(startTime) + signal.length,
   );
   const mix = new Float64Array(Math.max(...endIndexes));
   for (const { signal, gain = 1, startTime = 0 } of tracks) {
-    const offset = toSampleCount(startTime);
+    const offset = countSamples(startTime);
     signal.forEach((sample, index) => {
       mix[offset + index] = (mix[offset + index] ?? 0) + sample * gain;
     });

@@ -10,7 +10,7 @@ import {
 } from './launchStores';
 
 /** Reps by `<localDate>/<exerciseId>`. */
-export type RepTotals = Record<string, number>;
+type RepTotals = Record<string, number>;
 
 const exerciseId = fc.constantFrom('push-ups', 'squats');
 

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { Section } from '../controls/Section';
 import { SegmentedControl } from '../controls/SegmentedControl';
 import type { DeviceName } from '../devices';
+import type { ColorScheme } from '../getThemeVariables';
 
 export interface DisplayOptions {
   deviceName: DeviceName;
   isLandscape: boolean;
-  colorScheme: 'dark' | 'light';
+  colorScheme: ColorScheme;
 }
 
 interface DeviceSectionProps {
@@ -36,7 +37,7 @@ export function DeviceSection({
         value={display.isLandscape}
         onChange={isLandscape => onChange({ ...display, isLandscape })}
       />
-      <SegmentedControl<DisplayOptions['colorScheme']>
+      <SegmentedControl<ColorScheme>
         label="System theme"
         options={{ Dark: 'dark', Light: 'light' }}
         value={display.colorScheme}

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { Section } from '../controls/Section';
-import { getThemeVariables } from '../getThemeVariables';
+import { getThemeVariables, type ColorScheme } from '../getThemeVariables';
 import type { ServicesProps } from '../useAppServices';
 import { WidgetPreview } from '../WidgetPreview';
 
 interface WidgetSectionProps extends ServicesProps {
-  colorScheme: 'dark' | 'light';
+  colorScheme: ColorScheme;
 }
 
 export function WidgetSection({

@@ -1,10 +1,10 @@
 import { createProjectCopy } from './projectCopy';
 
-const PBXPROJ = 'ios/Tallybell.xcodeproj/project.pbxproj';
-const INFO_PLIST = 'ios/Tallybell/Info.plist';
-const ANDROID_MAIN = 'android/app/src/main';
-const MANIFEST = `${ANDROID_MAIN}/AndroidManifest.xml`;
-const MAIN_ACTIVITY = `${ANDROID_MAIN}/java/app/tallybell/MainActivity.kt`;
+const PBXPROJ_PATH = 'ios/Tallybell.xcodeproj/project.pbxproj';
+const INFO_PLIST_PATH = 'ios/Tallybell/Info.plist';
+const ANDROID_MAIN_DIRECTORY = 'android/app/src/main';
+const MANIFEST_PATH = `${ANDROID_MAIN_DIRECTORY}/AndroidManifest.xml`;
+const MAIN_ACTIVITY_PATH = `${ANDROID_MAIN_DIRECTORY}/java/app/tallybell/MainActivity.kt`;
 
 let project;
 
@@ -32,37 +32,37 @@ it('passes on the unmodified projects', () => {
 it.each([
   [
     'the widget target',
-    PBXPROJ,
+    PBXPROJ_PATH,
     /(?<=targets = \([^)]*)\w{24} \/\* TallybellWidget \*\/,/,
     'missing target TallybellWidget',
   ],
   [
     'the embed phase',
-    PBXPROJ,
+    PBXPROJ_PATH,
     /\w+ \/\* Embed Foundation Extensions \*\/,/,
     'missing TallybellWidget.appex',
   ],
   [
     'the target dependency',
-    PBXPROJ,
+    PBXPROJ_PATH,
     /\w+ \/\* PBXTargetDependency \*\/,/,
     'dependencies: missing TallybellWidget',
   ],
   [
     'AVFoundation',
-    PBXPROJ,
+    PBXPROJ_PATH,
     /\w+ \/\* AVFoundation.framework in Frameworks \*\/,/,
     'missing AVFoundation.framework',
   ],
   [
     'an iOS sound reference',
-    PBXPROJ,
+    PBXPROJ_PATH,
     /\w+ \/\* add_five.wav in Resources \*\/,/,
     'missing assets/sounds/add_five.wav',
   ],
   [
     'an iOS font registration',
-    INFO_PLIST,
+    INFO_PLIST_PATH,
     '<string>Inter-Bold.ttf</string>',
     'UIAppFonts must be',
   ],
@@ -80,7 +80,7 @@ it.each([
   ],
   [
     'a usage string',
-    INFO_PLIST,
+    INFO_PLIST_PATH,
     /<key>NSFaceIDUsageDescription.*\n.*/,
     'Info.plist: missing NSFaceIDUsageDescription',
   ],
@@ -92,47 +92,47 @@ it.each([
   ],
   [
     'the widget receiver',
-    MANIFEST,
+    MANIFEST_PATH,
     /<receiver.*<\/receiver>/s,
     'missing manifest/application/receiver with',
   ],
   [
     "the widget's time zone action",
-    MANIFEST,
+    MANIFEST_PATH,
     /<.*TIMEZONE_CHANGED.*/,
     'android.intent.action.TIMEZONE_CHANGED',
   ],
   [
     "the widget's midnight alarm",
-    `${ANDROID_MAIN}/java/app/tallybell/ProgressWidget.kt`,
+    `${ANDROID_MAIN_DIRECTORY}/java/app/tallybell/ProgressWidget.kt`,
     'scheduleMidnightAlarm(context)',
     'missing scheduleMidnightAlarm',
   ],
   [
     'the exact alarm permission',
-    MANIFEST,
+    MANIFEST_PATH,
     /<.*SCHEDULE_EXACT_ALARM.*/,
     'SCHEDULE_EXACT_ALARM',
   ],
   [
     'the data extraction attribute',
-    MANIFEST,
+    MANIFEST_PATH,
     /android:dataExtractionRules.*/,
     'dataExtractionRules',
   ],
   [
     'an Android translation',
-    `${ANDROID_MAIN}/res/values-fr/strings.xml`,
+    `${ANDROID_MAIN_DIRECTORY}/res/values-fr/strings.xml`,
     /<.*widget_name.*/,
     'missing string/widget_name',
   ],
   [
     'the fragment factory',
-    MAIN_ACTIVITY,
+    MAIN_ACTIVITY_PATH,
     /supportFragmentManager.*/,
     'missing fragmentFactory',
   ],
-  ['a Kotlin brace', MAIN_ACTIVITY, /}\n$/, 'invalid kotlin'],
+  ['a Kotlin brace', MAIN_ACTIVITY_PATH, /}\n$/, 'invalid kotlin'],
   [
     'a Swift brace',
     'ios/Tallybell/SceneDelegate.swift',
@@ -148,8 +148,8 @@ it.each([
 it.each([
   'assets/fonts/Inter-Medium.ttf',
   'assets/sounds/rep_duck.wav',
-  `${ANDROID_MAIN}/assets/fonts/Inter-Medium.ttf`,
-  `${ANDROID_MAIN}/res/raw/rep_duck.wav`,
+  `${ANDROID_MAIN_DIRECTORY}/assets/fonts/Inter-Medium.ttf`,
+  `${ANDROID_MAIN_DIRECTORY}/res/raw/rep_duck.wav`,
   'ios/TallybellWidget/ProgressRing.swift',
 ])('fails when the file %s is removed', filePath => {
   project.removeFile(filePath);
@@ -167,7 +167,7 @@ it('fails when the Android copy of a sound is stale', () => {
 
 it('fails when the manifest declares USE_EXACT_ALARM', () => {
   project.replaceText(
-    MANIFEST,
+    MANIFEST_PATH,
     '<application',
     '<uses-permission android:name="android.permission.USE_EXACT_ALARM" /><application',
   );
@@ -176,7 +176,7 @@ it('fails when the manifest declares USE_EXACT_ALARM', () => {
 });
 
 it.each([
-  [PBXPROJ, /(?<=MARKETING_VERSION = )[\d.]+/, 'received "0.9.0"'],
+  [PBXPROJ_PATH, /(?<=MARKETING_VERSION = )[\d.]+/, 'received "0.9.0"'],
   [
     'android/app/build.gradle',
     /(?<=versionName ")[\d.]+/,

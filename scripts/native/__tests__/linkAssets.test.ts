@@ -1,6 +1,6 @@
 import { createProjectCopy } from './projectCopy';
 
-const PBXPROJ = 'ios/Tallybell.xcodeproj/project.pbxproj';
+const PBXPROJ_PATH = 'ios/Tallybell.xcodeproj/project.pbxproj';
 
 let project;
 
@@ -28,16 +28,16 @@ it('links new assets into both projects', () => {
   expect(project.readFile('android/app/src/main/res/raw/example.wav')).toBe(
     'sound data',
   );
-  expect(project.readFile(PBXPROJ)).toContain('example.wav in Resources');
+  expect(project.readFile(PBXPROJ_PATH)).toContain('example.wav in Resources');
   expectChecksToPass();
 });
 
 it('leaves the Xcode project unchanged on a second run', () => {
-  const expectedPbxproj = project.readFile(PBXPROJ);
+  const expectedPbxproj = project.readFile(PBXPROJ_PATH);
 
   linkAssets();
 
-  expect(project.readFile(PBXPROJ)).toBe(expectedPbxproj);
+  expect(project.readFile(PBXPROJ_PATH)).toBe(expectedPbxproj);
 });
 
 it('unlinks a removed asset from both projects', () => {
@@ -45,6 +45,6 @@ it('unlinks a removed asset from both projects', () => {
 
   linkAssets();
 
-  expect(project.readFile(PBXPROJ)).not.toContain('Example-Thin');
+  expect(project.readFile(PBXPROJ_PATH)).not.toContain('Example-Thin');
   expectChecksToPass();
 });

@@ -32,10 +32,10 @@ export function createProjectCopy() {
       writeFile(filePath, readFile(filePath).replace(pattern, replacement)),
     removeFile: filePath => rmSync(resolvePath(filePath)),
     removeCopy: () => rmSync(directory, { recursive: true }),
-    runScript(scriptName, ...args) {
+    runScript(scriptName, ...scriptArguments) {
       const { status, stderr } = spawnSync(
         path.resolve('node_modules/.bin/tsx'),
-        [path.resolve('scripts/native', scriptName), ...args],
+        [path.resolve('scripts/native', scriptName), ...scriptArguments],
         { cwd: directory, encoding: 'utf8' },
       );
       return { status, stderr };

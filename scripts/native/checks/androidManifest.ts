@@ -10,10 +10,10 @@ import { APPLICATION_ID, URL_SCHEME } from './identifiers';
 
 type ExpectedElement = [tagPath: string, attributes: Record<string, string>];
 
-const PERMISSION = 'manifest/uses-permission';
-const APPLICATION = 'manifest/application';
-const ACTIVITY = `${APPLICATION}/activity`;
-const RECEIVER = `${APPLICATION}/receiver`;
+const PERMISSION_TAG_PATH = 'manifest/uses-permission';
+const APPLICATION_TAG_PATH = 'manifest/application';
+const ACTIVITY_TAG_PATH = `${APPLICATION_TAG_PATH}/activity`;
+const RECEIVER_TAG_PATH = `${APPLICATION_TAG_PATH}/receiver`;
 
 // docs/release.md gives the reason for each.
 const PERMISSIONS: Record<string, string>[] = [
@@ -37,31 +37,43 @@ const WIDGET_ACTIONS = [
 ];
 
 const MANIFEST_ELEMENTS: ExpectedElement[] = [
-  ...PERMISSIONS.map<ExpectedElement>(attributes => [PERMISSION, attributes]),
-  [APPLICATION, { name: '.MainApplication' }],
-  [APPLICATION, { icon: '@mipmap/ic_launcher' }],
-  [APPLICATION, { allowBackup: 'false' }],
-  [APPLICATION, { dataExtractionRules: '@xml/data_extraction_rules' }],
-  [APPLICATION, { localeConfig: '@xml/locales_config' }],
-  [ACTIVITY, { launchMode: 'singleTask', theme: '@style/BootTheme' }],
-  [`${ACTIVITY}/intent-filter/action`, { name: 'android.intent.action.MAIN' }],
-  [`${ACTIVITY}/intent-filter/action`, { name: 'android.intent.action.VIEW' }],
+  ...PERMISSIONS.map<ExpectedElement>(attributes => [
+    PERMISSION_TAG_PATH,
+    attributes,
+  ]),
+  [APPLICATION_TAG_PATH, { name: '.MainApplication' }],
+  [APPLICATION_TAG_PATH, { icon: '@mipmap/ic_launcher' }],
+  [APPLICATION_TAG_PATH, { allowBackup: 'false' }],
+  [APPLICATION_TAG_PATH, { dataExtractionRules: '@xml/data_extraction_rules' }],
+  [APPLICATION_TAG_PATH, { localeConfig: '@xml/locales_config' }],
+  [ACTIVITY_TAG_PATH, { launchMode: 'singleTask', theme: '@style/BootTheme' }],
   [
-    `${ACTIVITY}/intent-filter/category`,
+    `${ACTIVITY_TAG_PATH}/intent-filter/action`,
+    { name: 'android.intent.action.MAIN' },
+  ],
+  [
+    `${ACTIVITY_TAG_PATH}/intent-filter/action`,
+    { name: 'android.intent.action.VIEW' },
+  ],
+  [
+    `${ACTIVITY_TAG_PATH}/intent-filter/category`,
     { name: 'android.intent.category.LAUNCHER' },
   ],
   [
-    `${ACTIVITY}/intent-filter/category`,
+    `${ACTIVITY_TAG_PATH}/intent-filter/category`,
     { name: 'android.intent.category.DEFAULT' },
   ],
-  [`${ACTIVITY}/intent-filter/data`, { scheme: URL_SCHEME, host: 'home' }],
-  [RECEIVER, { name: '.ProgressWidget' }],
+  [
+    `${ACTIVITY_TAG_PATH}/intent-filter/data`,
+    { scheme: URL_SCHEME, host: 'home' },
+  ],
+  [RECEIVER_TAG_PATH, { name: '.ProgressWidget' }],
   ...WIDGET_ACTIONS.map<ExpectedElement>(name => [
-    `${RECEIVER}/intent-filter/action`,
+    `${RECEIVER_TAG_PATH}/intent-filter/action`,
     { name },
   ]),
   [
-    `${RECEIVER}/meta-data`,
+    `${RECEIVER_TAG_PATH}/meta-data`,
     {
       name: 'android.appwidget.provider',
       resource: '@xml/progress_widget_info',
@@ -113,7 +125,11 @@ function checkElements(
 /** Checks the manifest and the XML configuration files that it references. */
 export function checkAndroidManifest(): string[] {
   const manifest = readXml(ANDROID_MANIFEST_PATH);
-  const classPaths = [APPLICATION, ACTIVITY, RECEIVER]
+  const classPaths = [
+    APPLICATION_TAG_PATH,
+    ACTIVITY_TAG_PATH,
+    RECEIVER_TAG_PATH,
+  ]
     .flatMap(tagPath => listAttributeValues(manifest, tagPath, 'name'))
     .map(
       className =>
@@ -121,7 +137,7 @@ export function checkAndroidManifest(): string[] {
     );
   const unexpectedPermissions = listAttributeValues(
     manifest,
-    PERMISSION,
+    PERMISSION_TAG_PATH,
     'name',
   ).filter(name => !PERMISSIONS.some(permission => permission.name === name));
 

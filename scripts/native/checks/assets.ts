@@ -1,8 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { REP_SOUND_IDS } from '../../../src/domain/unlockableIds';
-import type { SoundName } from '../../../src/services/SoundPlayer';
 import { fontFamilies } from '../../../src/theme/typography';
+import { SOUND_RENDERERS } from '../../sounds/soundFiles';
 import {
   ASSET_GROUPS,
   getFontPath,
@@ -15,20 +14,8 @@ import { listFiles } from '../projectFiles';
 import { getTarget, listPhaseFiles, openXcodeProject } from '../xcodeProject';
 import { checkFilesExist, checkIncludes, checkValues } from './comparisons';
 
-/** A record, so that tsc reports a `SoundName` that is not listed. */
-const EVENT_SOUNDS: Record<Exclude<SoundName, `rep_${string}`>, true> = {
-  add_five: true,
-  goal_complete: true,
-  remove_rep: true,
-  rest_complete: true,
-  set_complete: true,
-};
-
 function checkSourceAssets(): string[] {
-  const soundNames = [
-    ...Object.keys(EVENT_SOUNDS),
-    ...REP_SOUND_IDS.map(soundId => `rep_${soundId}`),
-  ];
+  const soundNames = Object.keys(SOUND_RENDERERS);
   return checkFilesExist([
     ...Object.values(fontFamilies).map(getFontPath),
     ...soundNames.map(soundName => `assets/sounds/${soundName}.wav`),

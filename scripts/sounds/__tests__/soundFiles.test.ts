@@ -3,7 +3,7 @@ import path from 'node:path';
 import { WaveFile } from 'wavefile';
 import { applyHighPass } from '../filters';
 import { measureLoudness } from '../mastering';
-import { toSampleCount } from '../signal';
+import { countSamples } from '../signal';
 import {
   encodeSoundFile,
   SOUND_DIRECTORY,
@@ -29,8 +29,8 @@ const countCycles = samples =>
 
 function measurePitchRatio(soundName) {
   const samples = readSamples(soundName);
-  const firstWindow = samples.slice(0, toSampleCount(0.05));
-  const lastWindow = samples.slice(toSampleCount(0.28), toSampleCount(0.33));
+  const firstWindow = samples.slice(0, countSamples(0.05));
+  const lastWindow = samples.slice(countSamples(0.28), countSamples(0.33));
   return countCycles(lastWindow) / countCycles(firstWindow);
 }
 
@@ -66,7 +66,7 @@ describe.each(soundNames)('%s.wav', soundName => {
   });
 
   it('exceeds -30 dBFS within 3 ms', () => {
-    expect(measurePeak(samples.slice(0, toSampleCount(0.003)))).toBeGreaterThan(
+    expect(measurePeak(samples.slice(0, countSamples(0.003)))).toBeGreaterThan(
       0.0316,
     );
   });
@@ -82,7 +82,7 @@ describe.each(soundNames)('%s.wav', soundName => {
   });
 
   it('is under -54 dBFS in its last millisecond', () => {
-    expect(measurePeak(samples.slice(-toSampleCount(0.001)))).toBeLessThan(
+    expect(measurePeak(samples.slice(-countSamples(0.001)))).toBeLessThan(
       0.002,
     );
   });
@@ -99,11 +99,11 @@ describe.each(soundNames)('%s.wav', soundName => {
 });
 
 it.each(repSoundNames)('%s is shorter than 300 ms', soundName => {
-  expect(readSamples(soundName).length).toBeLessThan(toSampleCount(0.3));
+  expect(readSamples(soundName).length).toBeLessThan(countSamples(0.3));
 });
 
 it.each(eventSoundNames)('%s is longer than 350 ms', soundName => {
-  expect(readSamples(soundName).length).toBeGreaterThan(toSampleCount(0.35));
+  expect(readSamples(soundName).length).toBeGreaterThan(countSamples(0.35));
 });
 
 it('add_five rises by more than a fifth', () => {

@@ -14,7 +14,7 @@ let server;
 let bannerUrl;
 let fetchSpy;
 
-function respondWith(statusCode, body) {
+function setResponse(statusCode, body) {
   server.on('request', (_request, response) =>
     response.writeHead(statusCode).end(body),
   );
@@ -41,7 +41,7 @@ afterEach(async () => {
 });
 
 it('loads a valid banner', async () => {
-  respondWith(200, JSON.stringify(BANNER));
+  setResponse(200, JSON.stringify(BANNER));
 
   await expect(createDeviceAds(bannerUrl).loadBanner()).resolves.toEqual(
     BANNER,
@@ -49,7 +49,7 @@ it('loads a valid banner', async () => {
 });
 
 it('sends no data about the trainee', async () => {
-  respondWith(200, JSON.stringify(BANNER));
+  setResponse(200, JSON.stringify(BANNER));
 
   const [[request]] = await Promise.all([
     once(server, 'request'),
@@ -65,7 +65,7 @@ it('sends no data about the trainee', async () => {
 });
 
 it('rejects an error status', async () => {
-  respondWith(503, JSON.stringify(BANNER));
+  setResponse(503, JSON.stringify(BANNER));
 
   await expect(createDeviceAds(bannerUrl).loadBanner()).rejects.toThrow(
     'status 503',
@@ -73,7 +73,7 @@ it('rejects an error status', async () => {
 });
 
 it('rejects invalid JSON', async () => {
-  respondWith(200, '<html>');
+  setResponse(200, '<html>');
 
   await expect(createDeviceAds(bannerUrl).loadBanner()).rejects.toMatchObject({
     name: 'SyntaxError',
@@ -87,7 +87,7 @@ it.each([
   ['imageUrl', undefined],
   ['altText', ' '],
 ])('rejects a banner whose %s is %p', async (fieldName, value) => {
-  respondWith(200, JSON.stringify({ ...BANNER, [fieldName]: value }));
+  setResponse(200, JSON.stringify({ ...BANNER, [fieldName]: value }));
 
   await expect(createDeviceAds(bannerUrl).loadBanner()).rejects.toThrow(
     fieldName,

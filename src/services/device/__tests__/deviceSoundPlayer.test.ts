@@ -1,6 +1,6 @@
 import { NativeModules, Platform } from 'react-native';
 
-// It lacks `setActive` and `enableInSilenceMode`, so a call to either, which would stop other audio, throws.
+// The module lacks `setActive` and `enableInSilenceMode`, so a call to either, which would stop other audio, throws.
 const nativeModule = {
   addListener: jest.fn(),
   removeListeners: jest.fn(),
