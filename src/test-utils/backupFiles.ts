@@ -1,5 +1,5 @@
 import type { BackupFailure } from '../domain/backup';
-import { getCurrentStores, type TestApp } from './launchStores';
+import { flushPromises, getCurrentStores, type TestApp } from './launchStores';
 
 export async function exportBackupText(app: TestApp): Promise<string> {
   await app.backupStore.getState().exportBackup();
@@ -22,15 +22,11 @@ export async function restoreBackupText(
 ): Promise<TestApp> {
   await pickBackupText(app, text);
   await app.backupStore.getState().confirmRestore();
-  await jest.advanceTimersByTimeAsync(0);
+  await flushPromises();
   return getCurrentStores(app);
 }
 
 export function getBackupFailure(app: TestApp): BackupFailure | null {
   const { status } = app.backupStore.getState();
   return status.type === 'failed' ? status.failure : null;
-}
-
-export function listToastMessages(app: TestApp): string[] {
-  return app.toastStore.getState().toasts.map(toast => toast.message);
 }

@@ -2,6 +2,7 @@ import {
   createFakeServices,
   relaunchFakeServices,
   type FakeServices,
+  type FakeServicesOptions,
 } from '../../dev/fakes/createFakeServices';
 import { getReps } from '../domain/daySummary';
 import type { Goal } from '../domain/goal';
@@ -49,6 +50,11 @@ export function relaunchStores(
   return launchStores(relaunchFakeServices(app.services));
 }
 
+/** Settles the pending promises, such as a write without a delay. It runs no tick. */
+export function flushPromises(): Promise<void> {
+  return jest.advanceTimersByTimeAsync(0);
+}
+
 /** Moves the clock by `durationMs` in one step, then runs one tick. */
 export async function advanceClock(
   app: Pick<TestApp, 'services'>,
@@ -80,6 +86,16 @@ export function saveGoal(
   });
 }
 
+/** Launches with a stored 10×2 goal for push-ups. */
+export async function launchWithGoal(
+  options?: FakeServicesOptions,
+): Promise<TestApp> {
+  const app = await launchStores(createFakeServices(options));
+  saveGoal(app, 'push-ups');
+  await flushPromises();
+  return app;
+}
+
 /** Advances the clock by `gapMs` before each rep. */
 export function countReps(
   app: AppStores & Pick<TestApp, 'services'>,
@@ -104,4 +120,8 @@ export function getDayReps(
     (date ? getDay(parseLocalDate(date)) : today).summary,
     exerciseId,
   );
+}
+
+export function listToastMessages(app: TestApp): string[] {
+  return app.toastStore.getState().toasts.map(toast => toast.message);
 }

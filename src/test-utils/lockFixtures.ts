@@ -1,6 +1,7 @@
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
 import { TEST_PASSCODE } from '../../dev/testPasscode';
 import type { AppStores } from '../stores/createAppStores';
+import { flushPromises } from './launchStores';
 
 export const WRONG_PASSCODE = '0000';
 export const NEW_PASSCODE = '5678';
@@ -31,5 +32,5 @@ export async function suspendApp(
   appLifecycle.setState('background');
   clock.advanceClock(durationMs);
   appLifecycle.setState('active');
-  await jest.advanceTimersByTimeAsync(0);
+  await flushPromises();
 }

@@ -5,7 +5,7 @@ import {
   type FakeServices,
 } from '../../dev/fakes/createFakeServices';
 import { App } from '../App';
-import { launchStores, type TestApp } from './launchStores';
+import { flushPromises, launchStores, type TestApp } from './launchStores';
 import { PHONE_SIZE, resizeWindow } from './resizeWindow';
 
 /** Longer than a sheet's animation and a clock tick. */
@@ -30,7 +30,7 @@ export async function renderApp({
   let appServices = services;
   if (seedData) {
     await seedData(await launchStores(services));
-    await jest.advanceTimersByTimeAsync(0);
+    await flushPromises();
     jest.clearAllTimers();
     appServices = relaunchFakeServices(services);
   }

@@ -3,38 +3,38 @@ import { createQueuedStorage } from '../queuedStorage';
 
 function createQueue(faults = {}) {
   jest.useFakeTimers();
-  const disk = Object.assign(new FakeStorage(), faults);
+  const storage = Object.assign(new FakeStorage(), faults);
   const onWriteResult = jest.fn();
   return {
-    disk,
+    storage,
     onWriteResult,
-    queue: createQueuedStorage(disk.openInstances().primary, onWriteResult),
+    queue: createQueuedStorage(storage.openInstances().primary, onWriteResult),
   };
 }
 
 it('starts a write in the same tick when it is idle', () => {
-  const { disk, queue } = createQueue();
+  const { storage, queue } = createQueue();
   queue.enqueueWrite({ a: '1' });
-  expect(disk.writeCount).toBe(1);
+  expect(storage.writeCount).toBe(1);
 });
 
 it('merges the writes that wait', async () => {
-  const { disk, queue } = createQueue({ writeDelayMs: 500 });
+  const { storage, queue } = createQueue({ writeDelayMs: 500 });
   ['1', '2', '3', '4'].forEach(a => queue.enqueueWrite({ a }));
   await jest.advanceTimersByTimeAsync(5_000);
   expect({
-    writeCount: disk.writeCount,
-    value: disk.data.primary.get('a'),
+    writeCount: storage.writeCount,
+    value: storage.data.primary.get('a'),
   }).toEqual({ writeCount: 2, value: '4' });
 });
 
 it('splits merged writes at 500 keys', async () => {
-  const { disk, queue } = createQueue();
+  const { storage, queue } = createQueue();
   for (let index = 0; index < 1_200; index += 1) {
     queue.enqueueWrite({ [`key${index}`]: '1' });
   }
   await queue.flushWrites();
-  expect(disk.data.primary.size).toBe(1_200);
+  expect(storage.data.primary.size).toBe(1_200);
 });
 
 it('reads a queued value', async () => {
@@ -51,12 +51,12 @@ it('lists a queued key', async () => {
 });
 
 it('retries a failed write', async () => {
-  const { disk, queue } = createQueue({ shouldFailWrites: true });
+  const { storage, queue } = createQueue({ shouldFailWrites: true });
   queue.enqueueWrite({ a: '1' });
   await jest.advanceTimersByTimeAsync(5_000);
-  disk.shouldFailWrites = false;
+  storage.shouldFailWrites = false;
   await jest.advanceTimersByTimeAsync(2_000);
-  expect(disk.data.primary.get('a')).toBe('1');
+  expect(storage.data.primary.get('a')).toBe('1');
 });
 
 it('reports a failed write', async () => {
@@ -73,11 +73,11 @@ it('rejects a flush while writes fail', async () => {
 });
 
 it('drops the waiting writes when it closes', async () => {
-  const { disk, queue } = createQueue({ writeDelayMs: 500 });
+  const { storage, queue } = createQueue({ writeDelayMs: 500 });
   queue.enqueueWrite({ active: '1' });
   queue.enqueueWrite({ waiting: '1' });
   void queue.closeQueue();
   queue.enqueueWrite({ late: '1' });
   await jest.advanceTimersByTimeAsync(5_000);
-  expect([...disk.data.primary.keys()]).toEqual(['active']);
+  expect([...storage.data.primary.keys()]).toEqual(['active']);
 });

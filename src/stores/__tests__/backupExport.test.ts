@@ -1,16 +1,18 @@
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { loadScenario } from '../../../dev/scenarios/loadScenario';
+import { DAY_MS } from '../../domain/localDate';
 import {
   exportBackupText,
   getBackupFailure,
-  listToastMessages,
   restoreBackupText,
 } from '../../test-utils/backupFiles';
 import {
   advanceClock,
   countReps,
+  flushPromises,
   getDayReps,
   launchStores,
+  listToastMessages,
   relaunchStores,
   saveGoal,
 } from '../../test-utils/launchStores';
@@ -84,7 +86,7 @@ describe('saving', () => {
 
   it('reports progress by date', async () => {
     const app = await launchStores();
-    countReps(app, 'squats', 4, 86_400_000);
+    countReps(app, 'squats', 4, DAY_MS);
     const percentages: number[] = [];
     app.backupStore.subscribe(({ percentage }) => percentages.push(percentage));
     await app.backupStore.getState().exportBackup();
@@ -122,7 +124,7 @@ describe('the content', () => {
       let app = await launchStores();
       saveGoal(app, 'squats');
       countReps(app, 'squats', 130);
-      await jest.advanceTimersByTimeAsync(0);
+      await flushPromises();
       app.services.storage.data.primary.set(
         'v1/repEvents/2027-03-01/squats/0',
         '{',

@@ -1,16 +1,18 @@
+import { waitForDelay } from '../../../dev/fakes/waitForDelay';
 import { FROZEN_BACKUP } from '../../storage/__tests__/fixtures/frozenBackup';
 import {
   exportBackupText,
   getBackupFailure,
-  listToastMessages,
   pickBackupText,
   restoreBackupText,
 } from '../../test-utils/backupFiles';
 import {
   countReps,
+  flushPromises,
   getCurrentStores,
   getDayReps,
   launchStores,
+  listToastMessages,
   relaunchStores,
   saveGoal,
   type TestApp,
@@ -21,7 +23,7 @@ async function launchWithOldData() {
   app.services.fileTransfer.pieceLength = 200;
   saveGoal(app, 'squats');
   countReps(app, 'squats', 7);
-  await jest.advanceTimersByTimeAsync(0);
+  await flushPromises();
   return app;
 }
 
@@ -55,22 +57,38 @@ function runAtPercentage(
 }
 
 describe('the frozen backup', () => {
-  it('restores its totals, streak, names, check-ins and settings', async () => {
-    const app = await restoreBackupText(await launchStores(), FROZEN_BACKUP);
-    expect(app.activityStore.getState().history?.pastTotals).toEqual({
-      totalReps: 142,
-      activeDayCount: 2,
-      currentStreak: 0,
-      longestStreak: 1,
+  describe('on a fresh install', () => {
+    let app: TestApp;
+
+    beforeEach(async () => {
+      app = await restoreBackupText(await launchStores(), FROZEN_BACKUP);
     });
-    expect(
-      app.exerciseStore.getState().customExercises.map(({ name }) => name),
-    ).toEqual(['Squat, "deep"', '버피']);
-    expect([...app.rewardStore.getState().checkInDates]).toEqual([
-      '2027-02-26',
-      '2027-02-28',
-    ]);
-    expect(app.settingsStore.getState().settings.theme).toBe('dark');
+
+    it('restores the lifetime totals', () => {
+      expect(app.activityStore.getState().history?.pastTotals).toEqual({
+        totalReps: 142,
+        activeDayCount: 2,
+        currentStreak: 0,
+        longestStreak: 1,
+      });
+    });
+
+    it('restores the custom names', () => {
+      expect(
+        app.exerciseStore.getState().customExercises.map(({ name }) => name),
+      ).toEqual(['Squat, "deep"', '버피']);
+    });
+
+    it('restores the check-ins', () => {
+      expect([...app.rewardStore.getState().checkInDates]).toEqual([
+        '2027-02-26',
+        '2027-02-28',
+      ]);
+    });
+
+    it('restores the settings', () => {
+      expect(app.settingsStore.getState().settings.theme).toBe('dark');
+    });
   });
 
   it('replaces the current data', async () => {
@@ -133,7 +151,7 @@ describe.each([
           isApplied,
         });
         void app.backupStore.getState().confirmRestore();
-        await jest.advanceTimersByTimeAsync(0);
+        await flushPromises();
         expect(app.services.storage.writeCount).toBe(writeNumber);
         resultTexts.add(await exportBackupText(await relaunchStores(app)));
       }
@@ -251,7 +269,7 @@ describe('erasing the old instance', () => {
       .spyOn(primary, 'removeMany')
       .mockImplementationOnce(removeMany)
       .mockImplementationOnce(async keys => {
-        await new Promise(resolve => setTimeout(resolve, 1_000));
+        await waitForDelay(1_000);
         await removeMany(keys);
       });
     return { app: await restoreBackupText(app, FROZEN_BACKUP), oldText };

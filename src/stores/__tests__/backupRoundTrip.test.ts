@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { canCorrectTotal } from '../../domain/correction';
-import { addDays } from '../../domain/localDate';
+import { addDays, DAY_MS } from '../../domain/localDate';
 import { calculateExerciseStats } from '../../domain/statistics/exerciseStats';
 import { calculateOverallStats } from '../../domain/statistics/overallStats';
 import {
@@ -82,7 +82,7 @@ function getVisibleState(app: TestApp, exerciseIds: string[]) {
   };
 }
 
-it('shows identical statistics, goals, check-ins and rewards after a backup, Delete all and restore', async () => {
+it('restores the visible state of any history after Delete all', async () => {
   await fc.assert(
     fc.asyncProperty(
       fc.string({ unit: 'binary', minLength: 1, maxLength: 40 }),
@@ -96,7 +96,7 @@ it('shows identical statistics, goals, check-ins and rewards after a backup, Del
           )
           .concat('push-ups');
         exerciseIds.forEach(exerciseId => saveGoal(app, exerciseId));
-        await advanceClock(app, 2 * 86_400_000);
+        await advanceClock(app, 2 * DAY_MS);
         for (const { actionName, exerciseIndex, amount } of steps) {
           await ACTIONS[actionName](app, exerciseIds[exerciseIndex], amount);
         }

@@ -1,11 +1,10 @@
 import { FROZEN_BACKUP } from '../../storage/__tests__/fixtures/frozenBackup';
 import {
   getBackupFailure,
-  listToastMessages,
   pickBackupText,
   restoreBackupText,
 } from '../../test-utils/backupFiles';
-import { launchStores } from '../../test-utils/launchStores';
+import { launchStores, listToastMessages } from '../../test-utils/launchStores';
 
 // Line 1 is the header, 2 to 7 are chunks, 8 to 16 are documents and 17 is the end record.
 const LINES = FROZEN_BACKUP.trimEnd().split('\n');

@@ -15,7 +15,7 @@ import {
 
 let app;
 let biometrics;
-const getLock = () => app.lockStore.getState();
+const getLockState = () => app.lockStore.getState();
 const getSettings = () => app.settingsStore.getState().settings;
 
 beforeEach(async () => {
@@ -31,7 +31,7 @@ it('leaves biometrics off when the enabling prompt fails', async () => {
 
 it('starts a new lock with biometrics off', async () => {
   await turnOnBiometricLock(app);
-  await getLock().turnOffLock();
+  await getLockState().turnOffLock();
   await turnOnLock(app);
   expect(getSettings().biometrics).toBe(false);
 });
@@ -41,22 +41,25 @@ it.each(['unlockWithBiometrics', 'startPasscodeReset'])(
   async actionName => {
     await turnOnLock(app);
     app = await relaunchStores(app);
-    await getLock()[actionName]();
-    expect([getLock().status, biometrics.prompts]).toEqual(['locked', []]);
+    await getLockState()[actionName]();
+    expect([getLockState().status, biometrics.prompts]).toEqual(['locked', []]);
   },
 );
 
 it('unlocks at the launch after a successful prompt', async () => {
   await turnOnBiometricLock(app);
   app = await relaunchStores(app);
-  expect(getLock().status).toBe('unlocked');
+  expect(getLockState().status).toBe('unlocked');
 });
 
 it('asks for the passcode when the sensor cannot be queried', async () => {
   await turnOnBiometricLock(app);
   biometrics.getBiometryType = () => Promise.reject(new Error('sensor error'));
   app = await relaunchStores(app);
-  expect(getLock()).toMatchObject({ status: 'locked', biometryType: null });
+  expect(getLockState()).toMatchObject({
+    status: 'locked',
+    biometryType: null,
+  });
 });
 
 describe('after a failed prompt at the launch', () => {
@@ -68,9 +71,9 @@ describe('after a failed prompt at the launch', () => {
   });
 
   it('accepts the passcode', () => {
-    expect(getLock().status).toBe('locked');
-    getLock().unlockWithPasscode(TEST_PASSCODE);
-    expect(getLock().status).toBe('unlocked');
+    expect(getLockState().status).toBe('locked');
+    getLockState().unlockWithPasscode(TEST_PASSCODE);
+    expect(getLockState().status).toBe('unlocked');
   });
 
   it.each(['inactive', 'background'])(
@@ -90,8 +93,8 @@ describe('after a failed prompt at the launch', () => {
 
   it('shows one prompt for two simultaneous requests', async () => {
     await Promise.all([
-      getLock().unlockWithBiometrics(),
-      getLock().unlockWithBiometrics(),
+      getLockState().unlockWithBiometrics(),
+      getLockState().unlockWithBiometrics(),
     ]);
     expect(biometrics.prompts).toHaveLength(2);
   });
@@ -109,42 +112,45 @@ describe('after a failed prompt at the launch', () => {
   it('notices on resume that the sensor is no longer enrolled', async () => {
     biometrics.biometryType = null;
     await suspendApp(app.services, 1_000);
-    expect(getLock().biometryType).toBeNull();
+    expect(getLockState().biometryType).toBeNull();
   });
 
   it('ends the passcode wait with a successful prompt', async () => {
     submitWrongPasscodes(app, 5);
     biometrics.shouldFail = false;
-    await getLock().unlockWithBiometrics();
-    expect(getLock()).toMatchObject({ status: 'unlocked', waitSeconds: 0 });
+    await getLockState().unlockWithBiometrics();
+    expect(getLockState()).toMatchObject({
+      status: 'unlocked',
+      waitSeconds: 0,
+    });
   });
 
   it('starts no reset when its prompt fails', async () => {
-    await getLock().startPasscodeReset();
-    expect(getLock().status).toBe('locked');
+    await getLockState().startPasscodeReset();
+    expect(getLockState().status).toBe('locked');
   });
 
   describe('during a passcode reset', () => {
     beforeEach(async () => {
       biometrics.shouldFail = false;
-      await getLock().startPasscodeReset();
+      await getLockState().startPasscodeReset();
       biometrics.shouldFail = true;
     });
 
     it('unlocks once the new passcode is saved', async () => {
-      expect(getLock().status).toBe('resetting');
-      await getLock().savePasscode(NEW_PASSCODE);
-      expect(getLock().status).toBe('unlocked');
+      expect(getLockState().status).toBe('resetting');
+      await getLockState().savePasscode(NEW_PASSCODE);
+      expect(getLockState().status).toBe('unlocked');
     });
 
     it('locks on a cancel', () => {
-      getLock().cancelPasscodeReset();
-      expect(getLock().status).toBe('locked');
+      getLockState().cancelPasscodeReset();
+      expect(getLockState().status).toBe('locked');
     });
 
     it('locks after 61 s in the background', async () => {
       await suspendApp(app.services, 61_000);
-      expect(getLock().status).toBe('locked');
+      expect(getLockState().status).toBe('locked');
     });
   });
 });

@@ -1,19 +1,11 @@
-import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import {
   countReps,
+  flushPromises,
   getDayReps,
-  launchStores,
+  launchWithGoal,
   relaunchStores,
-  saveGoal,
   setClock,
 } from '../../test-utils/launchStores';
-
-async function launchWithGoal(options) {
-  const app = await launchStores(createFakeServices(options));
-  saveGoal(app, 'push-ups');
-  await jest.advanceTimersByTimeAsync(0);
-  return app;
-}
 
 function readEvents(app, localDate = '2027-03-01') {
   return JSON.parse(
@@ -128,7 +120,7 @@ describe('after 40 reps at 23:59', () => {
     const nextApp = await relaunchStores(app);
     nextApp.services.clock.setTimeZone('America/Los_Angeles');
     countReps(nextApp, 'push-ups', 2);
-    await jest.advanceTimersByTimeAsync(0);
+    await flushPromises();
     expect(getDayReps(await relaunchStores(nextApp), 'push-ups')).toBe(42);
   });
 
@@ -138,7 +130,7 @@ describe('after 40 reps at 23:59', () => {
     nextApp.services.storage.shouldFailReads = true;
     nextApp.services.clock.setTimeZone('America/Los_Angeles');
     countReps(nextApp, 'push-ups', 2);
-    await jest.advanceTimersByTimeAsync(0);
+    await flushPromises();
     nextApp.services.storage.shouldFailReads = false;
     await jest.advanceTimersByTimeAsync(3_000);
     expect(getDayReps(nextApp, 'push-ups')).toBe(42);

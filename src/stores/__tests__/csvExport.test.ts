@@ -1,4 +1,5 @@
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
+import { DAY_MS } from '../../domain/localDate';
 import { FROZEN_BACKUP } from '../../storage/__tests__/fixtures/frozenBackup';
 import { restoreBackupText } from '../../test-utils/backupFiles';
 import {
@@ -30,12 +31,17 @@ it('writes each date’s totals against that date’s goal', async () => {
   ]);
 });
 
-it('translates the headers and built-in names', async () => {
-  const lines = await exportCsvLines(await launchWithFrozenBackup('ko-KR'));
-  expect(lines.slice(0, 2)).toEqual([
+it.each([
+  [
+    'headers',
+    0,
     '\uFEFF날짜,운동,카테고리,합계,단위,세트,하루 목표,목표 달성,최고 세트,최고 콤보',
-    '2027-02-26,푸시업,상체,103,회,5,100,예,26,26',
-  ]);
+  ],
+  ['built-in names', 1, '2027-02-26,푸시업,상체,103,회,5,100,예,26,26'],
+])('translates the %s', async (_description, lineIndex, expectedLine) => {
+  const lines = await exportCsvLines(await launchWithFrozenBackup('ko-KR'));
+
+  expect(lines[lineIndex]).toBe(expectedLine);
 });
 
 it.each([
@@ -81,6 +87,6 @@ it('omits an exercise whose reps were all removed', async () => {
 
 it('writes every row of a history that spans several pieces', async () => {
   const app = await launchStores();
-  countReps(app, 'squats', 65, 86_400_000);
+  countReps(app, 'squats', 65, DAY_MS);
   expect((await exportCsvLines(app)).slice(1, -1)).toHaveLength(65);
 });

@@ -108,11 +108,11 @@ it.each([
 ])(
   'launches %s with %d reps after a kill that follows clear number %d',
   async (expectedStatus, expectedReps, writeNumber) => {
-    const kill = app.services.storage.killProcessAtWrite(writeNumber, {
+    const killPromise = app.services.storage.killProcessAtWrite(writeNumber, {
       isApplied: true,
     });
     void app.deleteAllData();
-    await kill;
+    await killPromise;
     app = await relaunchStores(app);
     expect([
       app.lockStore.getState().status,

@@ -1,5 +1,6 @@
 import {
   countReps,
+  flushPromises,
   getDayReps,
   launchStores,
   relaunchStores,
@@ -7,23 +8,23 @@ import {
 } from '../../test-utils/launchStores';
 
 let app;
-let disk;
+let storage;
 
 beforeEach(async () => {
   app = await launchStores();
-  disk = app.services.storage;
+  storage = app.services.storage;
   saveGoal(app, 'push-ups');
   await jest.advanceTimersByTimeAsync(10_000);
 });
 
 function readStoredTotals() {
-  const events = [...disk.data.primary]
+  const events = [...storage.data.primary]
     .filter(([key]) => key.startsWith('v1/repEvents/'))
     .flatMap(([, text]) => JSON.parse(text));
   return {
     eventTotal: events.reduce((sum, event) => sum + event.delta, 0),
     summaryTotal: JSON.parse(
-      disk.data.primary.get('v1/daySummaries/2027-03-01'),
+      storage.data.primary.get('v1/daySummaries/2027-03-01'),
     )[0].reps,
   };
 }
@@ -36,7 +37,7 @@ it.each([
   async (isApplied, expectedTotal) => {
     countReps(app, 'push-ups', 100);
     await jest.advanceTimersByTimeAsync(10_000);
-    void disk.killProcessAtWrite(1, { isApplied });
+    void storage.killProcessAtWrite(1, { isApplied });
     countReps(app, 'push-ups', 1);
     expect(readStoredTotals()).toEqual({
       eventTotal: expectedTotal,
@@ -46,7 +47,7 @@ it.each([
 );
 
 it('stores exactly 1,000 reps at 4 a second with writes delayed by 500 ms', async () => {
-  disk.writeDelayMs = 500;
+  storage.writeDelayMs = 500;
   for (let repIndex = 0; repIndex < 1_000; repIndex += 1) {
     countReps(app, 'push-ups', 1, 250);
     await jest.advanceTimersByTimeAsync(250);
@@ -57,9 +58,9 @@ it('stores exactly 1,000 reps at 4 a second with writes delayed by 500 ms', asyn
 
 describe('while writes are rejected', () => {
   beforeEach(async () => {
-    disk.shouldFailWrites = true;
+    storage.shouldFailWrites = true;
     countReps(app, 'push-ups', 150);
-    await jest.advanceTimersByTimeAsync(0);
+    await flushPromises();
   });
 
   it('reports that reps are not saved', () => {
@@ -67,15 +68,15 @@ describe('while writes are rejected', () => {
   });
 
   it('stores every rep once writes succeed again', async () => {
-    disk.shouldFailWrites = false;
+    storage.shouldFailWrites = false;
     await jest.advanceTimersByTimeAsync(2_000);
     expect(readStoredTotals()).toEqual({ eventTotal: 150, summaryTotal: 150 });
   });
 
   it('clears the error after a successful manual retry', async () => {
-    disk.shouldFailWrites = false;
+    storage.shouldFailWrites = false;
     app.storageStatusStore.getState().retryNow();
-    await jest.advanceTimersByTimeAsync(0);
+    await flushPromises();
     expect(app.storageStatusStore.getState().hasWriteError).toBe(false);
   });
 });

@@ -4,6 +4,7 @@ import {
 } from '../../../dev/fakes/createFakeServices';
 import {
   countReps,
+  flushPromises,
   getDayReps,
   launchStores,
   relaunchStores,
@@ -28,15 +29,15 @@ it('removes the passcode of an earlier install on a fresh install', async () => 
 
 describe('with 20 reps stored yesterday', () => {
   let app;
-  let disk;
+  let storage;
 
   beforeEach(async () => {
     app = await launchStores();
-    disk = app.services.storage;
+    storage = app.services.storage;
     saveGoal(app, 'push-ups');
     countReps(app, 'push-ups', 20);
     await setClock(app, '2027-03-02T12:00:00Z');
-    disk.resetLog();
+    storage.resetLog();
   });
 
   function createNextLaunchStore() {
@@ -47,15 +48,15 @@ describe('with 20 reps stored yesterday', () => {
   it('reads no past date before the stores are ready', async () => {
     const launchStore = createNextLaunchStore();
     const readKeys = await new Promise(resolve => {
-      launchStore.subscribe(() => resolve([...disk.readKeys]));
+      launchStore.subscribe(() => resolve([...storage.readKeys]));
       void launchStore.getState().launchApp();
     });
     expect(readKeys.filter(key => key.includes('2027-03-01'))).toEqual([]);
   });
 
   it.each([
-    ['readFailed', () => Object.assign(disk, { shouldFailReads: true })],
-    ['newerFormat', () => disk.data.primary.set('v2/settings', '{}')],
+    ['readFailed', () => Object.assign(storage, { shouldFailReads: true })],
+    ['newerFormat', () => storage.data.primary.set('v2/settings', '{}')],
   ])(
     'writes nothing when the launch ends with %s',
     async (launchError, injectFault) => {
@@ -64,16 +65,16 @@ describe('with 20 reps stored yesterday', () => {
       await launchStore.getState().launchApp();
       expect({
         ...launchStore.getState(),
-        writeCount: disk.writeCount,
+        writeCount: storage.writeCount,
       }).toMatchObject({ stores: null, launchError, writeCount: 0 });
     },
   );
 
   it('opens on a retry after a failed read', async () => {
-    disk.shouldFailReads = true;
+    storage.shouldFailReads = true;
     const launchStore = createNextLaunchStore();
     await launchStore.getState().launchApp();
-    disk.shouldFailReads = false;
+    storage.shouldFailReads = false;
     await launchStore.getState().launchApp();
     expect(
       launchStore.getState().stores.activityStore.getState().goalRevisions,
@@ -83,7 +84,7 @@ describe('with 20 reps stored yesterday', () => {
   it.each(['[{"exer', '42', '[]'])(
     'restores goals stored as %s from their replica',
     async text => {
-      disk.data.primary.set('v1/goalRevisions', text);
+      storage.data.primary.set('v1/goalRevisions', text);
       const nextApp = await relaunchStores(app);
       expect(nextApp.activityStore.getState().goalRevisions).toMatchObject([
         { exerciseId: 'push-ups' },
@@ -92,14 +93,14 @@ describe('with 20 reps stored yesterday', () => {
   );
 
   it('shows no message for a repair that loses nothing', async () => {
-    disk.data.primary.set('v1/goalRevisions', 'x');
+    storage.data.primary.set('v1/goalRevisions', 'x');
     expect((await relaunchStores(app)).toastStore.getState().toasts).toEqual(
       [],
     );
   });
 
   it('reports lost data at one launch only', async () => {
-    disk.data.primary
+    storage.data.primary
       .set('v1/goalRevisions', 'x')
       .set('v1/replicas/goalRevisions', 'x');
     const firstApp = await relaunchStores(app);
@@ -112,18 +113,18 @@ describe('with 20 reps stored yesterday', () => {
   });
 
   it.each(['x', '[]'])('rebuilds a past summary stored as %s', async text => {
-    disk.data.primary.set('v1/daySummaries/2027-03-01', text);
+    storage.data.primary.set('v1/daySummaries/2027-03-01', text);
     expect(
       getDayReps(await relaunchStores(app), 'push-ups', '2027-03-01'),
     ).toBe(20);
   });
 
   it('finds data in the secondary instance when the active name is corrupted', async () => {
-    disk.data.primary.forEach((value, key) =>
-      disk.data.secondary.set(key, value),
+    storage.data.primary.forEach((value, key) =>
+      storage.data.secondary.set(key, value),
     );
-    disk.data.primary.clear();
-    disk.data.primary.set('activeStorageName', 'seco');
+    storage.data.primary.clear();
+    storage.data.primary.set('activeStorageName', 'seco');
     expect(
       getDayReps(await relaunchStores(app), 'push-ups', '2027-03-01'),
     ).toBe(20);
@@ -133,11 +134,11 @@ describe('with 20 reps stored yesterday', () => {
     const launchStore = createNextLaunchStore();
     const unsubscribe = launchStore.subscribe(({ stores }) => {
       unsubscribe();
-      disk.data.primary.clear();
+      storage.data.primary.clear();
       void stores.deleteAllData();
     });
     await launchStore.getState().launchApp();
-    await jest.advanceTimersByTimeAsync(0);
+    await flushPromises();
     expect(launchStore.getState().stores.toastStore.getState().toasts).toEqual(
       [],
     );
@@ -145,7 +146,9 @@ describe('with 20 reps stored yesterday', () => {
 
   it('leaves the history unloaded while its read fails', async () => {
     const launchStore = createNextLaunchStore();
-    launchStore.subscribe(() => Object.assign(disk, { shouldFailReads: true }));
+    launchStore.subscribe(() =>
+      Object.assign(storage, { shouldFailReads: true }),
+    );
     await launchStore.getState().launchApp();
     await jest.advanceTimersByTimeAsync(10_000);
     expect(

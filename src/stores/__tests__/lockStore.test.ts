@@ -1,8 +1,11 @@
 import { relaunchFakeServices } from '../../../dev/fakes/createFakeServices';
 import { TEST_PASSCODE } from '../../../dev/testPasscode';
 import {
+  exportBackupText,
+  restoreBackupText,
+} from '../../test-utils/backupFiles';
+import {
   advanceClock,
-  getCurrentStores,
   getDayReps,
   launchStores,
   relaunchStores,
@@ -15,7 +18,7 @@ import {
 } from '../../test-utils/lockFixtures';
 
 let app;
-const getLock = () => app.lockStore.getState();
+const getLockState = () => app.lockStore.getState();
 
 beforeEach(async () => {
   app = await launchStores();
@@ -23,7 +26,10 @@ beforeEach(async () => {
 
 describe('with the lock off', () => {
   it('is unlocked at the launch', () => {
-    expect(getLock()).toMatchObject({ status: 'unlocked', isLockOn: false });
+    expect(getLockState()).toMatchObject({
+      status: 'unlocked',
+      isLockOn: false,
+    });
   });
 
   it('does not change its status during an hour in the background', async () => {
@@ -36,13 +42,13 @@ describe('with the lock off', () => {
   it('stays off when the keychain write fails', async () => {
     app.services.passcodeStorage.shouldFail = true;
     await expect(turnOnLock(app)).rejects.toThrow('writePasscodeHash');
-    expect(getLock().isLockOn).toBe(false);
+    expect(getLockState().isLockOn).toBe(false);
   });
 
   it('stays hidden when the keychain read fails', async () => {
     app.services.passcodeStorage.shouldFail = true;
     app = await relaunchStores(app);
-    expect(getLock().status).toBe('readFailed');
+    expect(getLockState().status).toBe('readFailed');
   });
 });
 
@@ -51,13 +57,13 @@ describe('with the lock on', () => {
 
   it('is locked at the next launch', async () => {
     app = await relaunchStores(app);
-    expect(getLock().status).toBe('locked');
+    expect(getLockState().status).toBe('locked');
   });
 
   it('unlocks with the passcode', async () => {
     app = await relaunchStores(app);
-    getLock().unlockWithPasscode(TEST_PASSCODE);
-    expect(getLock().status).toBe('unlocked');
+    getLockState().unlockWithPasscode(TEST_PASSCODE);
+    expect(getLockState().status).toBe('unlocked');
   });
 
   it.each([
@@ -70,26 +76,26 @@ describe('with the lock on', () => {
     'is %s after %d ms in the background',
     async (expectedStatus, durationMs) => {
       await suspendApp(app.services, durationMs);
-      expect(getLock().status).toBe(expectedStatus);
+      expect(getLockState().status).toBe(expectedStatus);
     },
   );
 
   it('is already covered in the background', () => {
     app.services.appLifecycle.setState('background');
-    expect(getLock().status).toBe('covered');
+    expect(getLockState().status).toBe('covered');
   });
 
   it('does not count inactive time toward the timeout', async () => {
     app.services.appLifecycle.setState('inactive');
     await advanceClock(app, 120_000);
     await suspendApp(app.services, 1_000);
-    expect(getLock().status).toBe('unlocked');
+    expect(getLockState().status).toBe('unlocked');
   });
 
   it('stays locked after a short time in the background', async () => {
     await suspendApp(app.services, 61_000);
     await suspendApp(app.services, 1_000);
-    expect(getLock().status).toBe('locked');
+    expect(getLockState().status).toBe('locked');
   });
 
   it('keeps a timer running while locked', async () => {
@@ -97,7 +103,7 @@ describe('with the lock on', () => {
     await app.timerStore.getState().startTimer('running');
     await suspendApp(app.services, 61_000);
     await advanceClock(app, 120_000);
-    expect([getLock().status, getDayReps(app, 'running')]).toEqual([
+    expect([getLockState().status, getDayReps(app, 'running')]).toEqual([
       'locked',
       3,
     ]);
@@ -107,10 +113,13 @@ describe('with the lock on', () => {
     ['corrupted', () => '{"lockOn":'],
     ['edited', text => text.replace('"lockOn":true', '"lockOn":false')],
   ])('stays locked with %s settings', async (_, changeText) => {
-    const disk = app.services.storage.data.primary;
-    disk.set('v1/settings', changeText(disk.get('v1/settings')));
+    const storedValues = app.services.storage.data.primary;
+    storedValues.set(
+      'v1/settings',
+      changeText(storedValues.get('v1/settings')),
+    );
     app = await relaunchStores(app);
-    expect(getLock().status).toBe('locked');
+    expect(getLockState().status).toBe('locked');
   });
 
   it('keeps the passcode, its salt and its digest out of storage', async () => {
@@ -129,25 +138,25 @@ describe('with the lock on', () => {
   });
 
   it('accepts only the new passcode after a change', async () => {
-    await getLock().savePasscode(NEW_PASSCODE);
+    await getLockState().savePasscode(NEW_PASSCODE);
     app = await relaunchStores(app);
-    expect([TEST_PASSCODE, NEW_PASSCODE].map(getLock().verifyPasscode)).toEqual(
-      [false, true],
-    );
+    expect(
+      [TEST_PASSCODE, NEW_PASSCODE].map(getLockState().verifyPasscode),
+    ).toEqual([false, true]);
   });
 
   it('keeps the old passcode when a change fails', async () => {
     app.services.passcodeStorage.shouldFail = true;
-    await expect(getLock().savePasscode(NEW_PASSCODE)).rejects.toThrow();
-    expect([TEST_PASSCODE, NEW_PASSCODE].map(getLock().verifyPasscode)).toEqual(
-      [true, false],
-    );
+    await expect(getLockState().savePasscode(NEW_PASSCODE)).rejects.toThrow();
+    expect(
+      [TEST_PASSCODE, NEW_PASSCODE].map(getLockState().verifyPasscode),
+    ).toEqual([true, false]);
   });
 
   it('launches unlocked after it is turned off', async () => {
-    await getLock().turnOffLock();
+    await getLockState().turnOffLock();
     app = await relaunchStores(app);
-    expect(getLock()).toMatchObject({
+    expect(getLockState()).toMatchObject({
       status: 'unlocked',
       isPasscodeMissing: false,
     });
@@ -155,15 +164,15 @@ describe('with the lock on', () => {
 
   it('stays on when removing the keychain item fails', async () => {
     app.services.passcodeStorage.shouldFail = true;
-    await expect(getLock().turnOffLock()).rejects.toThrow();
-    expect(getLock().isLockOn).toBe(true);
+    await expect(getLockState().turnOffLock()).rejects.toThrow();
+    expect(getLockState().isLockOn).toBe(true);
   });
 
   it('enables the app switcher cover only while it is on', async () => {
     const coverStates = [app.services.appSwitcherCover.isCoverEnabled];
     app = await relaunchStores(app);
     coverStates.push(app.services.appSwitcherCover.isCoverEnabled);
-    await getLock().turnOffLock();
+    await getLockState().turnOffLock();
     coverStates.push(app.services.appSwitcherCover.isCoverEnabled);
     expect(coverStates).toEqual([true, true, false]);
   });
@@ -177,33 +186,27 @@ describe('with the lock on', () => {
     await app.launchStore.getState().closeApp();
     resolveRead(null);
     await advanceClock(app, 0);
-    expect(getLock().status).toBe('loading');
+    expect(getLockState().status).toBe('loading');
   });
 
   describe('after a restore', () => {
     beforeEach(async () => {
-      const { fileTransfer } = app.services;
-      const { confirmRestore, exportBackup, pickBackup } =
-        app.backupStore.getState();
       const previousStore = app.lockStore;
       saveGoal(app, 'push-ups');
-      void exportBackup().then(async () => {
-        fileTransfer.fileToPick = fileTransfer.exportedFiles[0];
-        await pickBackup();
-        await confirmRestore();
-      });
-      await jest.advanceTimersByTimeAsync(1_000);
-      app = getCurrentStores(app);
+      app = await restoreBackupText(app, await exportBackupText(app));
       expect(app.lockStore).not.toBe(previousStore);
     });
 
     it('is unlocked with the lock still on', () => {
-      expect(getLock()).toMatchObject({ status: 'unlocked', isLockOn: true });
+      expect(getLockState()).toMatchObject({
+        status: 'unlocked',
+        isLockOn: true,
+      });
     });
 
     it('locks after 61 s in the background', async () => {
       await suspendApp(app.services, 61_000);
-      expect(getLock().status).toBe('locked');
+      expect(getLockState().status).toBe('locked');
     });
   });
 
@@ -215,18 +218,18 @@ describe('with the lock on', () => {
     });
 
     it('refuses the passcode', () => {
-      getLock().unlockWithPasscode(TEST_PASSCODE);
-      expect(getLock().status).toBe('readFailed');
+      getLockState().unlockWithPasscode(TEST_PASSCODE);
+      expect(getLockState().status).toBe('readFailed');
     });
 
     it('asks for the passcode after a retry', async () => {
-      await getLock().loadLock();
-      expect(getLock().status).toBe('locked');
+      await getLockState().loadLock();
+      expect(getLockState().status).toBe('locked');
     });
 
     it('retries on resume', async () => {
       await suspendApp(app.services, 1_000);
-      expect(getLock().status).toBe('locked');
+      expect(getLockState().status).toBe('locked');
     });
   });
 
@@ -237,7 +240,10 @@ describe('with the lock on', () => {
     });
 
     it('turns the lock off', () => {
-      expect(getLock()).toMatchObject({ status: 'unlocked', isLockOn: false });
+      expect(getLockState()).toMatchObject({
+        status: 'unlocked',
+        isLockOn: false,
+      });
     });
 
     it('shows a notice', () => {

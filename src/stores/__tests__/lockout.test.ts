@@ -11,7 +11,7 @@ import {
 } from '../../test-utils/lockFixtures';
 
 let app;
-const getLock = () => app.lockStore.getState();
+const getLockState = () => app.lockStore.getState();
 
 beforeEach(async () => {
   app = await launchStores();
@@ -24,7 +24,7 @@ it.each([
   [30, 5],
 ])('waits %d s after %d wrong passcodes', (expectedSeconds, attemptCount) => {
   submitWrongPasscodes(app, attemptCount);
-  expect(getLock().waitSeconds).toBe(expectedSeconds);
+  expect(getLockState().waitSeconds).toBe(expectedSeconds);
 });
 
 it('gives an error haptic for a wrong passcode', () => {
@@ -46,25 +46,25 @@ it('keeps the failure count across a relaunch', async () => {
   await advanceClock(app, 0);
   app = await relaunchStores(app);
   submitWrongPasscodes(app, 1);
-  expect(getLock().waitSeconds).toBe(30);
+  expect(getLockState().waitSeconds).toBe(30);
 });
 
 it('resets the failure count on the right passcode', () => {
   submitWrongPasscodes(app, 4);
-  getLock().unlockWithPasscode(TEST_PASSCODE);
-  expect(getLock().failureCount).toBe(0);
+  getLockState().unlockWithPasscode(TEST_PASSCODE);
+  expect(getLockState().failureCount).toBe(0);
 });
 
 it('shares the failure count with a verification in Settings', () => {
   submitWrongPasscodes(app, 4);
-  getLock().verifyPasscode(WRONG_PASSCODE);
-  expect(getLock().waitSeconds).toBe(30);
+  getLockState().verifyPasscode(WRONG_PASSCODE);
+  expect(getLockState().waitSeconds).toBe(30);
 });
 
 it('starts the wait when the stored lockout is unreadable', async () => {
   app.services.storage.data.primary.set('v1/lockoutState', '{"failureC');
   app = await relaunchStores(app);
-  expect(getLock().waitSeconds).toBe(30);
+  expect(getLockState().waitSeconds).toBe(30);
 });
 
 it('notifies no subscriber on a tick without a wait', async () => {
@@ -87,45 +87,45 @@ describe('20 s into the wait', () => {
     'is %s after the right passcode %d ms later',
     async (expectedStatus, durationMs) => {
       await advanceClock(app, durationMs);
-      getLock().unlockWithPasscode(TEST_PASSCODE);
-      expect(getLock().status).toBe(expectedStatus);
+      getLockState().unlockWithPasscode(TEST_PASSCODE);
+      expect(getLockState().status).toBe(expectedStatus);
     },
   );
 
   it('ignores further wrong passcodes', () => {
     submitWrongPasscodes(app, 5);
-    expect(getLock()).toMatchObject({ failureCount: 0, waitSeconds: 10 });
+    expect(getLockState()).toMatchObject({ failureCount: 0, waitSeconds: 10 });
   });
 
   it('continues after a relaunch', async () => {
     app = await relaunchStores(app);
-    expect(getLock().waitSeconds).toBe(10);
+    expect(getLockState().waitSeconds).toBe(10);
   });
 
   it('keeps counting down when the clock is set back', async () => {
     await advanceClock(app, -3_600_000);
     await advanceClock(app, 4_000);
-    expect(getLock().waitSeconds).toBe(6);
+    expect(getLockState().waitSeconds).toBe(6);
   });
 
   it('ends 30 s after a launch with the clock set back', async () => {
     app.services.clock.advanceClock(-3_600_000);
     app = await relaunchStores(app);
-    const initialSeconds = getLock().waitSeconds;
+    const initialSeconds = getLockState().waitSeconds;
     await advanceClock(app, 30_000);
-    expect([initialSeconds, getLock().waitSeconds]).toEqual([30, 0]);
+    expect([initialSeconds, getLockState().waitSeconds]).toEqual([30, 0]);
   });
 
   it('does not return when the clock is set back after its end', async () => {
     await advanceClock(app, 10_000);
     await advanceClock(app, -25_000);
     app = await relaunchStores(app);
-    expect(getLock().waitSeconds).toBe(0);
+    expect(getLockState().waitSeconds).toBe(0);
   });
 
   it('starts again after its end and five more wrong passcodes', async () => {
     await advanceClock(app, 10_000);
     submitWrongPasscodes(app, 5);
-    expect(getLock().waitSeconds).toBe(30);
+    expect(getLockState().waitSeconds).toBe(30);
   });
 });

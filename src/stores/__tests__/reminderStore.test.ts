@@ -1,22 +1,25 @@
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
+import { waitForDelay } from '../../../dev/fakes/waitForDelay';
 import { DEFAULT_DOCUMENTS, serializeDocument } from '../../storage/documents';
+import { exportBackupText, pickBackupText } from '../../test-utils/backupFiles';
 import {
   advanceClock,
   countReps,
+  flushPromises,
   launchStores,
   relaunchStores,
   saveGoal,
   setClock,
 } from '../../test-utils/launchStores';
+import { suspendApp } from '../../test-utils/lockFixtures';
 
-const flushSync = () => jest.advanceTimersByTimeAsync(0);
 const formatInstant = ({ timestamp }) =>
   new Date(timestamp).toISOString().slice(5, 16);
 const isReminderOn = app => app.settingsStore.getState().settings.reminderOn;
 
 async function updateSettings(app, changes) {
   app.settingsStore.getState().updateSettings(changes);
-  await flushSync();
+  await flushPromises();
 }
 
 /** Starts at noon on Monday, March 1, with a 10×2 goal and the reminder at 21. */
@@ -30,7 +33,7 @@ async function launchWithReminder(fakeFields = {}, exerciseId = 'push-ups') {
 }
 
 async function listPendingInstants(app) {
-  await flushSync();
+  await flushPromises();
   return app.services.reminders.getPendingReminders().map(formatInstant);
 }
 
@@ -38,16 +41,14 @@ async function getNextInstant(app) {
   return (await listPendingInstants(app))[0];
 }
 
-async function resumeApp({ services }) {
-  services.appLifecycle.setState('background');
-  services.appLifecycle.setState('active');
-  await flushSync();
+function resumeApp({ services }) {
+  return suspendApp(services, 0);
 }
 
 function delayScheduling(reminders) {
   const scheduleReminder = reminders.scheduleReminder.bind(reminders);
   reminders.scheduleReminder = async reminder => {
-    await new Promise(resolve => setTimeout(resolve, 10));
+    await waitForDelay(10);
     await scheduleReminder(reminder);
   };
 }
@@ -56,7 +57,7 @@ describe('the schedule', () => {
   it('skips only a finished Monday, with no further launch', async () => {
     const { app, reminders } = await launchWithReminder();
     countReps(app, 'push-ups', 20);
-    await flushSync();
+    await flushPromises();
     jest.clearAllTimers();
     app.services.clock.setNow(Date.parse('2027-03-03T23:00Z'));
     expect(reminders.getDeliveredReminders().map(formatInstant)).toEqual([
@@ -68,7 +69,7 @@ describe('the schedule', () => {
   it('makes no call for 100 reps that leave the goal unfinished', async () => {
     const { app, reminders } = await launchWithReminder();
     saveGoal(app, 'push-ups', { repsPerSet: 101, setsPerDay: 1 });
-    await flushSync();
+    await flushPromises();
     reminders.calls.length = 0;
     countReps(app, 'push-ups', 100);
     await advanceClock(app, 1_000);
@@ -79,7 +80,7 @@ describe('the schedule', () => {
     const { app, reminders } = await launchWithReminder();
     reminders.calls.length = 0;
     countReps(app, 'push-ups', 20);
-    await flushSync();
+    await flushPromises();
     // The one new reminder keeps 30 pending.
     expect(reminders.calls.filter(name => name.endsWith('Reminder'))).toEqual([
       'cancelReminder',
@@ -90,7 +91,7 @@ describe('the schedule', () => {
   it('restores today when a removal reopens the day', async () => {
     const { app } = await launchWithReminder();
     countReps(app, 'push-ups', 20);
-    await flushSync();
+    await flushPromises();
     app.counterStore.getState().removeRep('push-ups');
     expect(await getNextInstant(app)).toBe('03-01T21:00');
   });
@@ -161,29 +162,29 @@ describe('the schedule', () => {
 });
 
 describe('a running timer that will finish the day', () => {
-  async function startRunning() {
+  async function launchWithRunningTimer() {
     const { app, reminders } = await launchWithReminder({}, 'running');
     await app.timerStore.getState().startTimer('running');
-    await flushSync();
+    await flushPromises();
     return { app, reminders };
   }
 
   it('cancels today', async () => {
-    const { app } = await startRunning();
+    const { app } = await launchWithRunningTimer();
     expect(await getNextInstant(app)).toBe('03-02T21:00');
   });
 
   it.each(['pauseTimer', 'stopTimer'])(
     'restores today on %s',
     async actionName => {
-      const { app } = await startRunning();
+      const { app } = await launchWithRunningTimer();
       await app.timerStore.getState()[actionName]('running');
       expect(await getNextInstant(app)).toBe('03-01T21:00');
     },
   );
 
   it('cancels today once the other goals are finished', async () => {
-    const { app } = await startRunning();
+    const { app } = await launchWithRunningTimer();
     saveGoal(app, 'squats');
     expect(await getNextInstant(app)).toBe('03-01T21:00');
     countReps(app, 'squats', 20);
@@ -191,7 +192,7 @@ describe('a running timer that will finish the day', () => {
   });
 
   it('makes no call for a credited minute', async () => {
-    const { app, reminders } = await startRunning();
+    const { app, reminders } = await launchWithRunningTimer();
     reminders.calls.length = 0;
     await advanceClock(app, 60_000);
     expect(reminders.calls).toEqual([]);
@@ -234,18 +235,11 @@ describe('permission', () => {
 
   it('is requested after restoring a backup that has the reminder on', async () => {
     const { app, reminders } = await launchWithReminder();
-    const { fileTransfer } = app.services;
-    const runBackupAction = actionName =>
-      Promise.all([
-        app.backupStore.getState()[actionName](),
-        jest.advanceTimersByTimeAsync(1_000),
-      ]);
-    await runBackupAction('exportBackup');
-    fileTransfer.fileToPick = fileTransfer.exportedFiles[0];
-    await runBackupAction('pickBackup');
+    await pickBackupText(app, await exportBackupText(app));
     reminders.permissionStatus = 'denied';
     reminders.calls.length = 0;
-    await runBackupAction('confirmRestore');
+    await app.backupStore.getState().confirmRestore();
+    await flushPromises();
     expect(reminders.calls).toContain('requestPermission');
   });
 

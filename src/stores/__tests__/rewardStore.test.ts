@@ -5,7 +5,9 @@ import { parseLocalDate } from '../../domain/localDate';
 import { serializeDocument } from '../../storage/documents';
 import {
   countReps,
+  flushPromises,
   launchStores,
+  launchWithGoal,
   relaunchStores,
   saveGoal,
   setClock,
@@ -14,12 +16,6 @@ import { createLaunchStore } from '../launchStore';
 
 const [, IRON_PLATES] = UNLOCKABLES.plateTheme;
 const [, , BELL_SOUND] = UNLOCKABLES.sound;
-
-async function launchWithGoal() {
-  const app = await launchStores();
-  saveGoal(app, 'push-ups');
-  return app;
-}
 
 async function createServicesWithHistory(extraEntries = {}) {
   const services = createFakeServices();
@@ -34,7 +30,7 @@ async function createServicesWithHistory(extraEntries = {}) {
 }
 
 async function relaunchAfterWrites(app) {
-  await jest.advanceTimersByTimeAsync(0);
+  await flushPromises();
   return relaunchStores(app);
 }
 
@@ -57,7 +53,7 @@ describe('check-in', () => {
     const app = await launchStores();
     getRewardState(app).recordCheckIn();
     getRewardState(app).recordCheckIn();
-    await jest.advanceTimersByTimeAsync(0);
+    await flushPromises();
     const values = await app.services.storageInstances.primary.getMany([
       'v1/checkIns',
     ]);
@@ -230,7 +226,7 @@ describe('selectUnlockable', () => {
     await correctTotal(app, 400);
     app.counterSessionStore.getState().openCounter('push-ups');
     getRewardState(app).selectUnlockable(BELL_SOUND);
-    await jest.advanceTimersByTimeAsync(0);
+    await flushPromises();
     countReps(app, 'push-ups', 1);
     expect(app.services.soundPlayer.playedSounds).toEqual(['rep_bell']);
   });

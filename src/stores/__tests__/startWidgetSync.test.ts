@@ -1,6 +1,7 @@
 import { readWidgetSnapshot } from '../../storage/readWidgetSnapshot';
 import {
   countReps,
+  flushPromises,
   getDayReps,
   launchStores,
   relaunchStores,
@@ -20,7 +21,7 @@ async function launchWithGoals(goal = {}) {
 
 async function setLifecycleState({ services }, lifecycleState) {
   services.appLifecycle.setState(lifecycleState);
-  await jest.advanceTimersByTimeAsync(0);
+  await flushPromises();
 }
 
 it('asks for an exercise on a fresh install', async () => {

@@ -6,6 +6,7 @@ import { calculateTrend } from '../../domain/statistics/trend';
 import { getSummaryKey } from '../../storage/keys';
 import {
   countReps,
+  flushPromises,
   launchStores,
   relaunchStores,
   saveGoal,
@@ -112,7 +113,7 @@ describe('10×2 met on March 1 to 3, raised to 10×5 on March 4', () => {
     await completeGoalAt(app, listNoonInstants('2027-03-01', '2027-03-03'));
     await setClock(app, '2027-03-04T12:00:00Z');
     saveGoal(app, 'push-ups', { setsPerDay: 5 });
-    await jest.advanceTimersByTimeAsync(0);
+    await flushPromises();
   });
 
   it('has 3 goal days', () => {

@@ -2,24 +2,25 @@ import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { getElapsedMs } from '../../domain/timer';
 import {
   advanceClock,
+  flushPromises,
   getDayReps,
   launchStores,
   relaunchStores,
   saveGoal,
 } from '../../test-utils/launchStores';
 
-async function startRunning(instant = '2027-03-01T07:00:00Z') {
+async function launchWithRunningTimer(instant = '2027-03-01T07:00:00Z') {
   const app = await launchStores(
     createFakeServices({ now: Date.parse(instant) }),
   );
   saveGoal(app, 'running', { repsPerSet: 5, setsPerDay: 1 });
   await app.timerStore.getState().startTimer('running');
-  await jest.advanceTimersByTimeAsync(0);
+  await flushPromises();
   return { ...app, ...app.timerStore.getState() };
 }
 
 it('adds up the time around a pause', async () => {
-  const app = await startRunning();
+  const app = await launchWithRunningTimer();
   await advanceClock(app, 40_000);
   await app.pauseTimer();
   await advanceClock(app, 600_000);
@@ -29,7 +30,7 @@ it('adds up the time around a pause', async () => {
 });
 
 it('discards the partial minute of each stopped session', async () => {
-  const app = await startRunning();
+  const app = await launchWithRunningTimer();
   app.services.clock.advanceClock(170_000);
   await app.stopTimer('running');
   await app.startTimer('running');
@@ -39,7 +40,7 @@ it('discards the partial minute of each stopped session', async () => {
 });
 
 it('credits each minute once across two relaunches', async () => {
-  const app = await startRunning();
+  const app = await launchWithRunningTimer();
   app.services.clock.setNow(Date.parse('2027-03-01T07:32:40Z'));
   expect(
     getDayReps(await relaunchStores(await relaunchStores(app)), 'running'),
@@ -47,7 +48,7 @@ it('credits each minute once across two relaunches', async () => {
 });
 
 it('credits each minute to the date on which it ended', async () => {
-  const app = await startRunning('2027-03-01T23:58:30Z');
+  const app = await launchWithRunningTimer('2027-03-01T23:58:30Z');
   await advanceClock(app, 300_000);
   expect(
     ['2027-03-01', '2027-03-02'].map(date => getDayReps(app, 'running', date)),
@@ -55,7 +56,7 @@ it('credits each minute to the date on which it ended', async () => {
 });
 
 it('adds to the stored count of yesterday after a kill', async () => {
-  const app = await startRunning('2027-03-01T23:50:30Z');
+  const app = await launchWithRunningTimer('2027-03-01T23:50:30Z');
   await advanceClock(app, 300_000);
   app.services.clock.setNow(Date.parse('2027-03-02T00:10:00Z'));
   expect(getDayReps(await relaunchStores(app), 'running', '2027-03-01')).toBe(
@@ -64,7 +65,7 @@ it('adds to the stored count of yesterday after a kill', async () => {
 });
 
 it('pauses the running timer when another starts', async () => {
-  const app = await startRunning();
+  const app = await launchWithRunningTimer();
   await app.startTimer('plank');
   expect(app.timerStore.getState().sessions).toMatchObject([
     { exerciseId: 'running', state: 'paused' },
@@ -73,7 +74,7 @@ it('pauses the running timer when another starts', async () => {
 });
 
 it('stops when its exercise is removed', async () => {
-  const app = await startRunning();
+  const app = await launchWithRunningTimer();
   await advanceClock(app, 120_000);
   app.exerciseStore.getState().removeExercise('running');
   await advanceClock(app, 120_000);
@@ -81,7 +82,7 @@ it('stops when its exercise is removed', async () => {
 });
 
 it('gives feedback for a minute only while its Counter is open', async () => {
-  const app = await startRunning();
+  const app = await launchWithRunningTimer();
   await advanceClock(app, 60_000);
   app.counterSessionStore.getState().openCounter('running');
   await advanceClock(app, 240_000);
@@ -92,7 +93,7 @@ describe('when the clock is set back an hour after 10 minutes', () => {
   let app;
 
   beforeEach(async () => {
-    app = await startRunning();
+    app = await launchWithRunningTimer();
     await advanceClock(app, 600_000);
     await advanceClock(app, -3_600_000);
   });
@@ -113,7 +114,7 @@ describe('when the clock is set back an hour after 10 minutes', () => {
 });
 
 it('credits 180 uncredited minutes without asking', async () => {
-  const app = await startRunning();
+  const app = await launchWithRunningTimer();
   await advanceClock(app, 180 * 60_000);
   expect(getDayReps(app, 'running')).toBe(180);
 });
@@ -122,7 +123,7 @@ describe('with 181 uncredited minutes', () => {
   let app;
 
   beforeEach(async () => {
-    app = await startRunning();
+    app = await launchWithRunningTimer();
     await advanceClock(app, 181 * 60_000);
   });
 

@@ -1,19 +1,16 @@
 import { calculateLifetimeTotals } from '../../domain/history';
+import { DAY_MS } from '../../domain/localDate';
 import {
   advanceClock,
   countReps,
-  getDayReps,
-  launchStores,
+  launchWithGoal,
   relaunchStores,
-  saveGoal,
-  setClock,
 } from '../../test-utils/launchStores';
 
 let app;
 
 beforeEach(async () => {
-  app = await launchStores();
-  saveGoal(app, 'push-ups');
+  app = await launchWithGoal();
 });
 
 const getDay = localDate => app.activityStore.getState().getDay(localDate);
@@ -22,52 +19,6 @@ function getCurrentStreak() {
   const { history, today } = app.activityStore.getState();
   return calculateLifetimeTotals(history, today).currentStreak;
 }
-
-it('keeps a past goal day when the goal is raised', async () => {
-  countReps(app, 'push-ups', 20);
-  await setClock(app, '2027-03-02T12:00:00Z');
-  saveGoal(app, 'push-ups', { setsPerDay: 5 });
-  expect(getDay('2027-03-01').status).toBe('goal');
-});
-
-it('applies a raised goal to the summary of today', () => {
-  countReps(app, 'push-ups', 20);
-  saveGoal(app, 'push-ups', { setsPerDay: 5 });
-  expect(getDay('2027-03-01').summary).toMatchObject([
-    { goalSets: 5, completed: false },
-  ]);
-});
-
-it('takes a removed exercise out of the requirement of today', () => {
-  saveGoal(app, 'squats');
-  countReps(app, 'push-ups', 20);
-  app.exerciseStore.getState().removeExercise('squats');
-  expect(getDay('2027-03-01').status).toBe('goal');
-});
-
-it('restores the reps of an exercise that is added again', () => {
-  countReps(app, 'push-ups', 7);
-  app.exerciseStore.getState().removeExercise('push-ups');
-  saveGoal(app, 'push-ups');
-  expect(getDayReps(app, 'push-ups')).toBe(7);
-});
-
-it('keeps the position of an exercise whose goal changes', () => {
-  saveGoal(app, 'squats');
-  saveGoal(app, 'push-ups', { setsPerDay: 5 });
-  expect(app.exerciseStore.getState().exerciseOrder).toEqual([
-    'push-ups',
-    'squats',
-  ]);
-});
-
-it('marks rest days from 14 days ago onward', () => {
-  expect(
-    app.activityStore
-      .getState()
-      .setRestDates(['2027-02-14', '2027-02-15', '2027-03-09'], true),
-  ).toEqual(['2027-02-15', '2027-03-09']);
-});
 
 it('rejects a correction above the daily limit', async () => {
   await expect(
@@ -79,7 +30,7 @@ describe('with the goal met on Mar 1 to 16 and 18', () => {
   beforeEach(async () => {
     for (let day = 1; day <= 18; day += 1) {
       countReps(app, 'push-ups', day === 17 ? 0 : 20);
-      await advanceClock(app, day === 18 ? 0 : 86_400_000);
+      await advanceClock(app, day === 18 ? 0 : DAY_MS);
     }
     app = await relaunchStores(app);
   });
