@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { openApp, setLifecycleState } from './support/app';
+import { openTab } from './support/flows';
 import { expect, test } from './support/test';
 
 function getBanner(page: Page) {
@@ -25,7 +26,7 @@ test('the banner fits a 320 dp screen', async ({ page }) => {
 test('the banner appears on Home only', async ({ page }) => {
   await openApp(page);
   await expect(getBanner(page)).toBeVisible();
-  await page.getByRole('tab', { name: 'Settings' }).tap();
+  await openTab(page, 'Settings');
   await expect(getBanner(page)).toBeHidden();
 });
 

@@ -1,13 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { openApp, readStoredValue, relaunchApp } from './support/app';
-import { getButton } from './support/flows';
+import { getButton, openTab } from './support/flows';
 import { expect, test } from './support/test';
 
 const FROZEN_BACKUP_PATH = 'src/storage/__tests__/fixtures/backup-v1.jsonl';
 
 async function openBackupScreen(page: Page) {
-  await page.getByRole('tab', { name: 'Settings' }).tap();
+  await openTab(page, 'Settings');
   await getButton(page, 'Backup and export').tap();
 }
 

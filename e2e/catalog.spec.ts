@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { openApp, relaunchApp } from './support/app';
+import { getHomeCard } from './support/counter';
 import { getButton, getCatalogRow, openCatalog } from './support/flows';
 import { expect, test } from './support/test';
 
@@ -22,7 +23,7 @@ test('acceptance 6: a custom name is rejected in another letter case', async ({
   await openApp(page);
   await submitCustomName(page, 'Wall sit');
   await getButton(page, 'Save').tap();
-  await expect(page.getByRole('button', { name: /^Wall sit/ })).toBeVisible();
+  await expect(getHomeCard(page, 'Wall sit')).toBeVisible();
 
   await submitCustomName(page, 'wall sit');
   await expect(page.getByText('You already have “Wall sit”.')).toBeVisible();

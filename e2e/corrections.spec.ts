@@ -1,4 +1,5 @@
 import { openApp, relaunchApp, setClock } from './support/app';
+import { expectCount, getHomeCard } from './support/counter';
 import { addExercise, getButton } from './support/flows';
 import { expect, test } from './support/test';
 
@@ -8,13 +9,13 @@ test.beforeEach(async ({ page }) => {
 });
 
 test("corrects today's total from the Counter", async ({ page }) => {
-  await page.getByRole('button', { name: /^Push-ups/ }).tap();
+  await getHomeCard(page, 'Push-ups').tap();
   await getButton(page, 'More options').tap();
   await page.getByText('Correct today’s total').tap();
   await page.getByRole('textbox', { name: 'Total reps' }).fill('22');
   await getButton(page, 'Increase Total reps').tap();
   await getButton(page, 'Save').tap();
-  await expect(page.getByTestId('rep-count')).toHaveText('23');
+  await expectCount(page, '23');
 });
 
 test('turns a missed date into a goal day after a confirmation', async ({

@@ -1,10 +1,11 @@
 import { openApp, relaunchApp } from './support/app';
-import { getButton } from './support/flows';
+import { getHomeCard } from './support/counter';
+import { getButton, openTab } from './support/flows';
 import { expect, test } from './support/test';
 
 test.beforeEach(async ({ page }) => {
   await openApp(page, { scenario: 'sample' });
-  await page.getByRole('tab', { name: 'Settings' }).tap();
+  await openTab(page, 'Settings');
   await getButton(page, 'Delete all data').tap();
 });
 
@@ -13,16 +14,16 @@ test('acceptance 12: Delete all leaves no workouts in Stats', async ({
 }) => {
   await getButton(page, 'Delete all').tap();
   await expect(getButton(page, 'Add your first exercise')).toBeVisible();
-  await page.getByRole('tab', { name: 'Stats' }).tap();
+  await openTab(page, 'Stats');
   await expect(page.getByText('No workouts yet')).toBeVisible();
 
   await relaunchApp(page);
-  await page.getByRole('tab', { name: 'Stats' }).tap();
+  await openTab(page, 'Stats');
   await expect(page.getByText('No workouts yet')).toBeVisible();
 });
 
 test('a cancelled Delete all keeps the exercises', async ({ page }) => {
   await getButton(page, 'Cancel').tap();
   await relaunchApp(page);
-  await expect(page.getByRole('button', { name: /^Push-ups/ })).toBeVisible();
+  await expect(getHomeCard(page, 'Push-ups')).toBeVisible();
 });

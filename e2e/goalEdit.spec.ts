@@ -1,4 +1,5 @@
 import { openApp, relaunchApp } from './support/app';
+import { getHomeCard } from './support/counter';
 import {
   addExercise,
   getButton,
@@ -12,31 +13,42 @@ test('keeps an added exercise on Home after a relaunch', async ({ page }) => {
   await openApp(page);
   await addExercise(page, 'Squats', { repsPerSet: 12, setsPerDay: 4 });
   await relaunchApp(page);
-  await expect(page.getByRole('button', { name: /^Squats/ })).toContainText(
-    '48',
-  );
+  await expect(getHomeCard(page, 'Squats')).toContainText('48');
 });
 
-test('acceptance 7: the steppers stop at 300 reps and 1 set', async ({
-  page,
-}) => {
-  await openApp(page);
-  await openNewGoal(page, 'Push-ups');
-  const repsInput = page.getByRole('textbox', { name: 'Reps per set' });
-  const setsInput = page.getByRole('textbox', { name: 'Sets per day' });
+test.describe('acceptance 7', () => {
+  const getRepsInput = page =>
+    page.getByRole('textbox', { name: 'Reps per set' });
+  const getSetsInput = page =>
+    page.getByRole('textbox', { name: 'Sets per day' });
 
-  await repsInput.fill('299');
-  await getButton(page, 'Increase Reps per set').tap();
-  await expect(getButton(page, 'Increase Reps per set')).toBeDisabled();
-  await setsInput.fill('2');
-  await getButton(page, 'Decrease Sets per day').tap();
-  await expect(getButton(page, 'Decrease Sets per day')).toBeDisabled();
+  test.beforeEach(async ({ page }) => {
+    await openApp(page);
+    await openNewGoal(page, 'Push-ups');
+  });
 
-  await setsInput.fill('0');
-  await repsInput.fill('301');
-  await expect(repsInput).toHaveValue('300');
-  await expect(setsInput).toHaveValue('1');
-  await expect(page.getByTestId('daily-target')).toHaveText('300');
+  test('the reps stepper stops at 300', async ({ page }) => {
+    await getRepsInput(page).fill('299');
+    await getButton(page, 'Increase Reps per set').tap();
+
+    await expect(getButton(page, 'Increase Reps per set')).toBeDisabled();
+  });
+
+  test('the sets stepper stops at 1', async ({ page }) => {
+    await getSetsInput(page).fill('2');
+    await getButton(page, 'Decrease Sets per day').tap();
+
+    await expect(getButton(page, 'Decrease Sets per day')).toBeDisabled();
+  });
+
+  test('a typed 301×0 is clamped to 300×1', async ({ page }) => {
+    await getSetsInput(page).fill('0');
+    await getRepsInput(page).fill('301');
+
+    await expect(getRepsInput(page)).toHaveValue('300');
+    await expect(getSetsInput(page)).toHaveValue('1');
+    await expect(page.getByTestId('daily-target')).toHaveText('300');
+  });
 });
 
 test('a held stepper button repeats up to 20 sets', async ({ page }) => {

@@ -6,7 +6,7 @@ import {
   relaunchApp,
   setLifecycleState,
 } from './support/app';
-import { getButton, openCatalog } from './support/flows';
+import { getButton, openCatalog, openTab } from './support/flows';
 import { enterPasscode, turnOnLock } from './support/lock';
 import { expect, test } from './support/test';
 
@@ -57,7 +57,7 @@ test('keeps the scroll position behind the lock', async ({ page }) => {
 });
 
 test('returns to an open sheet with its typed text', async ({ page }) => {
-  await page.getByRole('tab', { name: 'Home' }).tap();
+  await openTab(page, 'Home');
   await openCatalog(page);
   await page
     .getByRole('button', { name: /custom/i })

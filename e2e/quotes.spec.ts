@@ -2,6 +2,7 @@ import { QUOTE_IDS } from '../src/data/quotes';
 import { LANGUAGES } from '../src/domain/language';
 import { resources } from '../src/i18n/resources';
 import { openApp, setLifecycleState } from './support/app';
+import { openTab } from './support/flows';
 import { expect, test } from './support/test';
 
 const FIRST_QUOTE = 'The biggest gain is from zero to one.';
@@ -52,9 +53,9 @@ test('a tap opens the next quote once it fills most of the board', async ({
 
 test('the board pauses only while Home is hidden', async ({ page }) => {
   await openScrollingBoard(page);
-  await page.getByRole('tab', { name: 'My Gym' }).tap();
+  await openTab(page, 'My Gym');
   await expect.poll(() => measureScrollDistance(page)).toBe(0);
-  await page.getByRole('tab', { name: 'Home' }).tap();
+  await openTab(page, 'Home');
   await expect.poll(() => measureScrollDistance(page)).toBeGreaterThan(0);
 });
 

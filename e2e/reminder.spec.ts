@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { openApp, setClock, setLifecycleState } from './support/app';
-import { addExercise, getButton } from './support/flows';
+import { expectCount, getHomeCard } from './support/counter';
+import { addExercise, getButton, openTab } from './support/flows';
 import { expect, test } from './support/test';
 
 function getReminderSwitch(page: Page) {
@@ -20,17 +21,17 @@ async function waitForNextReminder(page: Page, expectedInstant: string) {
 async function setUpReminder(page: Page) {
   await openApp(page, { now: '2027-03-01T20:59:00Z', isClockFrozen: true });
   await addExercise(page, 'Push-ups', { repsPerSet: 5, setsPerDay: 1 });
-  await page.getByRole('tab', { name: 'Settings' }).tap();
+  await openTab(page, 'Settings');
   await getReminderSwitch(page).tap();
   await page.getByRole('radio', { name: /^9\sPM$/ }).tap();
   await waitForNextReminder(page, '2027-03-01T21:00:00Z');
-  await page.getByRole('tab', { name: 'Home' }).tap();
+  await openTab(page, 'Home');
 }
 
 async function finishGoal(page: Page) {
-  await page.getByRole('button', { name: /^Push-ups/ }).tap();
+  await getHomeCard(page, 'Push-ups').tap();
   await getButton(page, 'Add 5 reps').tap();
-  await expect(page.getByTestId('rep-count')).toHaveText('5');
+  await expectCount(page, '5');
 }
 
 async function waitInBackground(page: Page, endInstant: string) {
@@ -90,7 +91,7 @@ test('a denied permission turns the switch off with an explanation', async ({
   await page.evaluate(() => {
     window.tallybell!.reminders.promptResult = 'denied';
   });
-  await page.getByRole('tab', { name: 'Settings' }).tap();
+  await openTab(page, 'Settings');
   await getReminderSwitch(page).tap();
   await expect(page.getByRole('alert')).toContainText(
     'notifications aren’t allowed',

@@ -1,10 +1,10 @@
 import { openApp, relaunchApp } from './support/app';
-import { getButton } from './support/flows';
+import { getButton, openTab } from './support/flows';
 import { expect, test } from './support/test';
 
 test.beforeEach(async ({ page }) => {
   await openApp(page);
-  await page.getByRole('tab', { name: 'Settings' }).tap();
+  await openTab(page, 'Settings');
 });
 
 test('a chosen language stays after a relaunch', async ({ page }) => {

@@ -1,40 +1,18 @@
 import type { Page } from '@playwright/test';
 import { openApp } from './support/app';
-import { getButton } from './support/flows';
+import { getButton, openTab } from './support/flows';
 import { expect, test } from './support/test';
-import { getCenter, type Point } from './support/touch';
-
-const DRAG_STEP_COUNT = 10;
+import { dragTouch, getCenter } from './support/touch';
 
 async function openStats(page: Page, scenario = 'sample'): Promise<void> {
   await openApp(page, { scenario, now: '2027-01-09T19:00:00Z' });
-  await page.getByRole('tab', { name: 'Stats' }).tap();
+  await openTab(page, 'Stats');
 }
 
 function openPushUps(page: Page): Promise<void> {
   return page
     .getByRole('button', { name: /^Push-ups, [\d,]+ reps, \d+ sets$/ })
     .tap();
-}
-
-async function dragTouch(page: Page, start: Point, end: Point): Promise<void> {
-  const session = await page.context().newCDPSession(page);
-  for (let step = 0; step <= DRAG_STEP_COUNT; step += 1) {
-    const fraction = step / DRAG_STEP_COUNT;
-    await session.send('Input.dispatchTouchEvent', {
-      type: step === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [
-        {
-          x: start.x + (end.x - start.x) * fraction,
-          y: start.y + (end.y - start.y) * fraction,
-        },
-      ],
-    });
-  }
-  await session.send('Input.dispatchTouchEvent', {
-    type: 'touchEnd',
-    touchPoints: [],
-  });
 }
 
 test.describe('the bar chart', () => {

@@ -56,18 +56,13 @@ export async function openApp(
   await waitForLaunch(page);
 }
 
-/** Kills the app at once, losing unfinished writes, and launches it again. */
-export async function killAndRelaunchApp(page: Page): Promise<void> {
-  await page.reload();
-  await waitForLaunch(page);
-}
-
 /** Waits for the writes in progress, then kills the app and launches it again. */
 export async function relaunchApp(page: Page): Promise<void> {
   await page.waitForFunction(
     () => window.tallybell!.storage.pendingWriteCount === 0,
   );
-  await killAndRelaunchApp(page);
+  await page.reload();
+  await waitForLaunch(page);
 }
 
 /** Moves the app's clock. It fires no timer and no lifecycle event. */
@@ -83,14 +78,6 @@ export function setClock(page: Page, now: string): Promise<void> {
   return page.evaluate(
     value => window.tallybell!.clock.setNow(value),
     Date.parse(now),
-  );
-}
-
-/** While the clock is frozen, the gaps in a combo do not depend on machine load. */
-export function setClockFrozen(page: Page, isFrozen: boolean): Promise<void> {
-  return page.evaluate(
-    value => window.tallybell!.clock.setFrozen(value),
-    isFrozen,
   );
 }
 

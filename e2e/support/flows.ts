@@ -12,6 +12,10 @@ export function getCatalogRow(page: Page, name: string): Locator {
     .filter({ has: page.getByText(name, { exact: true }) });
 }
 
+export function openTab(page: Page, name: string): Promise<void> {
+  return page.getByRole('tab', { name }).tap();
+}
+
 /** Starts on Home. Like every flow here, it requires the app to be in English. */
 export async function openCatalog(page: Page): Promise<void> {
   await page

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { TEST_PASSCODE } from '../../dev/testPasscode';
-import { getButton } from './flows';
+import { getButton, openTab } from './flows';
 import { expect } from './test';
 
 export async function enterPasscode(page: Page, digits: string): Promise<void> {
@@ -11,7 +11,7 @@ export async function enterPasscode(page: Page, digits: string): Promise<void> {
 
 /** Sets `TEST_PASSCODE`, starting on any tab and ending on Settings. */
 export async function turnOnLock(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Settings' }).tap();
+  await openTab(page, 'Settings');
   const lockSwitch = page.getByRole('switch', { name: 'App lock' });
   await lockSwitch.tap();
   await enterPasscode(page, TEST_PASSCODE.repeat(2));

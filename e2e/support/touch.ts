@@ -1,5 +1,5 @@
-import { setTimeout as waitForDelay } from 'node:timers/promises';
 import type { CDPSession, Locator, Page } from '@playwright/test';
+import { interpolateNumber } from '../../src/domain/numbers';
 
 /** Viewport coordinates in CSS pixels. */
 export interface Point {
@@ -12,7 +12,7 @@ interface TouchInput {
   touchPoints: Point[];
 }
 
-const SWIPE_STEP_COUNT = 8;
+const DRAG_STEP_COUNT = 8;
 const TOUCH_END: TouchInput = { type: 'touchEnd', touchPoints: [] };
 const sessionsByPage = new WeakMap<Page, CDPSession>();
 
@@ -61,34 +61,43 @@ export async function doubleTap(
   }
 }
 
+export async function dragTouch(
+  page: Page,
+  start: Point,
+  end: Point,
+): Promise<void> {
+  await dispatchTouches(page, createTouchStart(start));
+  // Each move is awaited, because Chromium coalesces the moves of one frame.
+  for (let step = 1; step <= DRAG_STEP_COUNT; step += 1) {
+    const x = interpolateNumber(start.x, end.x, step / DRAG_STEP_COUNT);
+    const y = interpolateNumber(start.y, end.y, step / DRAG_STEP_COUNT);
+    await dispatchTouches(page, { type: 'touchMove', touchPoints: [{ x, y }] });
+  }
+  await dispatchTouches(page, TOUCH_END);
+}
+
 /** Swipes through the centre of `target`. A negative `distancePx` swipes up. */
 export async function swipeDown(
   target: Locator,
   distancePx = 160,
 ): Promise<void> {
-  const page = target.page();
   const { x, y } = await getCenter(target);
-  const startY = y - distancePx / 2;
-  await dispatchTouches(page, createTouchStart({ x, y: startY }));
-  // Each move is awaited, because Chromium coalesces the moves of one frame.
-  for (let step = 1; step <= SWIPE_STEP_COUNT; step += 1) {
-    await dispatchTouches(page, {
-      type: 'touchMove',
-      touchPoints: [{ x, y: startY + (distancePx * step) / SWIPE_STEP_COUNT }],
-    });
-  }
-  await dispatchTouches(page, TOUCH_END);
+  await dragTouch(
+    target.page(),
+    { x, y: y - distancePx / 2 },
+    { x, y: y + distancePx / 2 },
+  );
 }
 
-/** Holds a touch on `target` for a duration in milliseconds, or until a function's promise settles. */
+/** Holds a touch on `target` until the promise of `waitForRelease` settles. */
 export async function holdTouch(
   target: Locator,
-  until: number | (() => Promise<unknown>),
+  waitForRelease: () => Promise<unknown>,
 ): Promise<void> {
   const page = target.page();
   await dispatchTouches(page, createTouchStart(await getCenter(target)));
   try {
-    await (typeof until === 'number' ? waitForDelay(until) : until());
+    await waitForRelease();
   } finally {
     await dispatchTouches(page, TOUCH_END);
   }
