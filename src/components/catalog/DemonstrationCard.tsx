@@ -7,6 +7,7 @@ import type { BuiltInExercise } from '../../data/catalog/builtInExercises';
 import { getBuiltInName, getMuscleName } from '../../data/catalog/exerciseText';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useLayout } from '../../hooks/useLayout';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useTheme } from '../../hooks/useTheme';
 import { sizes, spacing } from '../../theme/spacing';
 import { blendColors } from '../../theme/tint';
@@ -14,7 +15,6 @@ import { Badge } from '../common/Badge';
 import { HeroCard } from '../common/HeroCard';
 import { IconButton } from '../common/IconButton';
 import { ExerciseDemonstration } from '../figure/ExerciseDemonstration';
-import { useIsDemonstrationAnimated } from '../figure/useIsDemonstrationAnimated';
 
 const GRADIENT_OPACITIES = [0.22, 0.04, 0];
 /** Relative to the window's height. */
@@ -36,7 +36,7 @@ export function DemonstrationCard({
   const { colors } = useTheme();
   const { height, isTwoPane } = useLayout();
   const language = useLanguage();
-  const isAnimated = useIsDemonstrationAnimated(id);
+  const isAnimated = !useReducedMotion();
   const [isPaused, setIsPaused] = useState(false);
   const color = colors.categories[category];
   const heightRatio = isTwoPane

@@ -6,9 +6,9 @@ import {
   getExerciseAppearance,
 } from '../../data/demonstrations/findDemonstration';
 import type { ExerciseCategory } from '../../domain/exercise';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { AnimatedFigure } from './AnimatedFigure';
 import { StillFigures } from './StillFigures';
-import { useIsDemonstrationAnimated } from './useIsDemonstrationAnimated';
 
 interface ExerciseDemonstrationProps {
   exerciseId: BuiltInExerciseId;
@@ -26,7 +26,7 @@ export function ExerciseDemonstration({
   height,
   accessibilityLabel,
 }: ExerciseDemonstrationProps): ReactElement {
-  const isAnimated = useIsDemonstrationAnimated(exerciseId);
+  const isAnimated = !useReducedMotion();
   const appearance = useMemo(
     () => getExerciseAppearance(exerciseId, category),
     [exerciseId, category],
