@@ -6,6 +6,7 @@ import type { NamedExercise } from '../../data/resolveExercise';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLayout } from '../../hooks/useLayout';
 import { useTheme } from '../../hooks/useTheme';
+import { formatAmount } from '../../i18n/formatAmounts';
 import { sizes, spacing } from '../../theme/spacing';
 import { CategoryIcon } from '../artwork/CategoryIcon';
 import { AppText } from '../common/AppText';
@@ -33,6 +34,16 @@ export function ExerciseAmount({
   const { colors } = useTheme();
   const { formatNumber } = useFormatters();
   const { isLargeText } = useLayout();
+
+  function formatSuffix(): string {
+    if (exercise.mode === 'timed') {
+      return dailyTarget
+        ? ` / ${formatAmount(t, 'timed', dailyTarget)}`
+        : ` ${t('stats.minuteUnit')}`;
+    }
+    return dailyTarget ? ` / ${formatNumber(dailyTarget)}` : '';
+  }
+
   return (
     <View style={styles.row}>
       <CategoryIcon category={exercise.category} size={sizes.control} />
@@ -59,8 +70,7 @@ export function ExerciseAmount({
           >
             {formatNumber(reps)}
             <AppText variant="caption" tone="textSecondary" maxFontScale={1.5}>
-              {dailyTarget ? ` / ${formatNumber(dailyTarget)}` : ''}
-              {exercise.mode === 'timed' ? ` ${t('stats.minuteUnit')}` : ''}
+              {formatSuffix()}
             </AppText>
           </AppText>
         </View>

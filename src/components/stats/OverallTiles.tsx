@@ -20,7 +20,10 @@ export function OverallTiles({
 }: OverallTilesProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber, formatMonthDay, formatWeekday } = useFormatters();
-  const { bestCombo, dayCount, restDayCount } = stats;
+  const { dayCount, dueDayCount, restDayCount } = stats;
+  // A single rep is not a combo.
+  const bestCombo = stats.bestCombo?.combo === 1 ? null : stats.bestCombo;
+  const hasDueDays = dueDayCount > 0;
 
   function describeBestCombo(): string {
     if (!bestCombo) {
@@ -46,9 +49,9 @@ export function OverallTiles({
       />
       <StatTile
         label={t('stats.goalDays')}
-        value={formatNumber(stats.goalDayCount)}
-        suffix={`/ ${formatNumber(dayCount)}`}
-        tone="accent"
+        value={hasDueDays ? formatNumber(stats.goalDayCount) : MISSING_VALUE}
+        suffix={hasDueDays ? `/ ${formatNumber(dueDayCount)}` : undefined}
+        tone={hasDueDays ? 'accent' : 'textSecondary'}
         caption={
           dayCount > 1 && restDayCount > 0
             ? t('stats.restDays', { count: restDayCount })
@@ -58,7 +61,8 @@ export function OverallTiles({
       <StatTile
         label={t('stats.streak')}
         value={t('common.days', { count: stats.currentStreak })}
-        tone="streak"
+        tone={stats.currentStreak > 0 ? 'streak' : 'textSecondary'}
+        isFigure={false}
         caption={t('stats.longestStreak', { dayCount: stats.longestStreak })}
       />
       <StatTile

@@ -12,6 +12,8 @@ interface StatTileProps {
   suffix?: string;
   caption: string;
   tone?: TextTone;
+  /** False when `value` contains a word. */
+  isFigure?: boolean;
 }
 
 /** Goes inside `StatGrid`. */
@@ -21,6 +23,7 @@ export function StatTile({
   suffix,
   caption,
   tone,
+  isFigure = true,
 }: StatTileProps): ReactElement {
   const { isLargeText } = useLayout();
   const suffixText = suffix ? ` ${suffix}` : '';
@@ -31,10 +34,10 @@ export function StatTile({
       aria-label={`${label}, ${value}${suffixText}, ${caption}`}
       style={[styles.tile, isLargeText && styles.fullWidth]}
     >
-      <AppText variant="label" tone="textSecondary">
+      <AppText variant="label" tone="textSecondary" style={styles.label}>
         {label}
       </AppText>
-      <AppText variant="value" tone={tone}>
+      <AppText variant="value" tone={tone} isFigure={isFigure}>
         {value}
         <AppText variant="caption" tone="textSecondary">
           {suffixText}
@@ -54,5 +57,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
   },
+  // Tracked capitals are wide, and a wrapped label would misalign the row's figures.
+  label: { marginRight: -spacing.cardGap },
   fullWidth: { flexBasis: '100%' },
 });

@@ -14,14 +14,15 @@ interface TotalSummaryProps {
 export function TotalSummary({ stats }: TotalSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const { totalReps, timedMinutes, changePercentage, dayCount } = stats;
-  const label = t('stats.total.reps');
+  const { mode, totalReps, timedMinutes, changePercentage, dayCount } = stats;
+  const label = t(`stats.total.${mode}`);
+  const unit = mode === 'timed' ? ` ${t('stats.minuteUnit')}` : '';
   return (
     <View style={styles.summary}>
       <View
         accessible
         role="group"
-        aria-label={`${label}, ${formatNumber(totalReps)}`}
+        aria-label={`${label}, ${formatNumber(totalReps)}${unit}`}
         style={styles.column}
       >
         <AppText variant="label" tone="textSecondary">
@@ -29,13 +30,21 @@ export function TotalSummary({ stats }: TotalSummaryProps): ReactElement {
         </AppText>
         <AppText variant="display" isFigure>
           {formatNumber(totalReps)}
+          <AppText weight="medium" tone="textSecondary">
+            {unit}
+          </AppText>
         </AppText>
       </View>
       <View style={styles.column}>
         {changePercentage !== null && (
           <PeriodChange percentage={changePercentage} dayCount={dayCount} />
         )}
-        {timedMinutes > 0 && (
+        {totalReps === 0 && (
+          <AppText variant="caption" tone="textSecondary">
+            {t('stats.noPeak')}
+          </AppText>
+        )}
+        {mode === 'reps' && timedMinutes > 0 && (
           <AppText variant="caption" tone="textSecondary">
             {t('stats.timedMinutes', { minutes: timedMinutes })}
           </AppText>

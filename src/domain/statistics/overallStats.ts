@@ -37,8 +37,12 @@ export interface OverallStats extends DailyReps, SummaryTotals {
   totalReps: number;
   /** The part of `totalReps` that comes from timed exercises. */
   timedMinutes: number;
+  /** The unit of the totals: `timed` when they consist of minutes only. */
+  mode: ExerciseMode;
   setCount: number;
   goalDayCount: number;
+  /** The dates that were or could have been goal days, today included. */
+  dueDayCount: number;
   restDayCount: number;
   activeDayCount: number;
   /** Against the preceding `dayCount` dates. `null` for today, and if those dates have no reps. */
@@ -65,6 +69,11 @@ export function calculateOverallStats(
   const totalReps = sumValues(repsByDay);
   const previousReps = sumValues(previousDays.map(day => day.totalReps));
   const { exerciseTotals, repsByHour, bestCombo } = sumSummaries(days);
+  const timedMinutes = sumValues(
+    exerciseTotals
+      .filter(total => getMode(total.exerciseId) === 'timed')
+      .map(total => total.reps),
+  );
   const { currentStreak, longestStreak } = calculateLifetimeTotals(
     history,
     today,
@@ -78,13 +87,13 @@ export function calculateOverallStats(
     exerciseTotals,
     bestCombo,
     totalReps,
-    timedMinutes: sumValues(
-      exerciseTotals
-        .filter(total => getMode(total.exerciseId) === 'timed')
-        .map(total => total.reps),
-    ),
+    timedMinutes,
+    mode: totalReps > 0 && timedMinutes === totalReps ? 'timed' : 'reps',
     setCount: sumValues(exerciseTotals.map(total => total.setCount)),
     goalDayCount: days.filter(day => day.status === 'goal').length,
+    dueDayCount: days.filter(
+      ({ status }) => status === 'goal' || status === 'incomplete',
+    ).length,
     restDayCount: days.filter(day => day.status === 'rest').length,
     activeDayCount: days.filter(day => day.totalReps > 0).length,
     changePercentage:

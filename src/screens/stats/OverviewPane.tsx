@@ -73,7 +73,7 @@ export function OverviewPane({
               {range === 'today' ? (
                 <TodayChart stats={stats} />
               ) : (
-                <TrendChart trend={trend} mode="reps" />
+                <TrendChart trend={trend} mode={stats.mode} />
               )}
             </Card>
             <OverallTiles stats={stats} today={today} />

@@ -7,6 +7,7 @@ import { findPeakIndex, sumValues } from '../../domain/statistics/histogram';
 import type { OverallStats } from '../../domain/statistics/overallStats';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useServices';
+import { formatAmount } from '../../i18n/formatAmounts';
 import { useOpenDaySheet } from '../day/DaySheetProvider';
 import { createHourBars } from './chartBars';
 
@@ -16,15 +17,15 @@ interface TodayChartProps {
 }
 
 export function TodayChart({
-  stats: { repsByHour, totalReps, startDate },
+  stats: { mode, repsByHour, totalReps, startDate },
 }: TodayChartProps): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { clock } = useServices();
   const openDaySheet = useOpenDaySheet();
   const bars = useMemo(
-    () => createHourBars(repsByHour, { t, formatters, mode: 'reps' }),
-    [formatters, repsByHour, t],
+    () => createHourBars(repsByHour, { t, formatters, mode }),
+    [formatters, mode, repsByHour, t],
   );
   const manualReps = totalReps - sumValues(repsByHour);
   return (
@@ -32,12 +33,12 @@ export function TodayChart({
       {manualReps > 0 && (
         <AppText variant="caption" tone="textSecondary">
           {t('stats.manualAmount', {
-            amount: t('common.reps', { count: manualReps }),
+            amount: formatAmount(t, mode, manualReps),
           })}
         </AppText>
       )}
       <BarChart
-        label={t('stats.repsPerHour')}
+        label={t(`stats.trend.${mode}.hour`)}
         bars={bars}
         defaultIndex={
           findPeakIndex(repsByHour) ??
