@@ -84,10 +84,11 @@ export function createFormatters(language: Language): Formatters {
       getDateFormat(language, `${width}Weekday`).format(
         SUNDAY_TIMESTAMP + weekday * DAY_MS,
       ),
+    // Intl pads a French hour, as in "07 h".
     formatHour: hour =>
-      getDateFormat(language, hourFormatName).format(
-        SUNDAY_TIMESTAMP + hour * HOUR_MS,
-      ),
+      getDateFormat(language, hourFormatName)
+        .format(SUNDAY_TIMESTAMP + hour * HOUR_MS)
+        .replace(/^0(?=\d)/, ''),
     formatDuration,
   };
 }

@@ -33,7 +33,8 @@ export function OverviewFigures({
   ];
   const dateRangeText = dateRange
     ? [...new Set([dateRange.startDate, dateRange.endDate])]
-        .map(formatMonthDayYear)
+        // No-break spaces wrap the range between its dates.
+        .map(date => formatMonthDayYear(date).replaceAll(' ', '\u00A0'))
         .join(' – ')
     : t('backup.overview.noWorkouts');
   return (

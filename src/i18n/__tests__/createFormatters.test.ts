@@ -28,6 +28,8 @@ describe('createFormatters', () => {
     ['ko', 'formatWeekday', [3, 'narrow'], '수'],
     ['en', 'formatHour', [0], '12 AM'],
     ['en', 'formatHour', [19], '7 PM'],
+    ['fr', 'formatHour', [0], '0 h'],
+    ['fr', 'formatHour', [7], '7 h'],
     ['fr', 'formatHour', [19], '19 h'],
     ['en', 'formatDuration', [170_999], '02:50'],
     ['en', 'formatDuration', [3_599_999], '59:59'],

@@ -5,9 +5,9 @@ describe('createI18n', () => {
     ['en', 1, '1 rep'],
     ['en', 0, '0 reps'],
     ['en', 1322, '1,322 reps'],
-    ['fr', 0, '0 rép.'],
-    ['fr', 1322, '1\u202f322 rép.'],
-    ['es', 10030, '10.030 reps'],
+    ['fr', 0, '0\u00a0rép.'],
+    ['fr', 1322, '1\u202f322\u00a0rép.'],
+    ['es', 10030, '10.030\u00a0reps'],
     ['ko', 1322, '1,322회'],
     ['ja', 1, '1回'],
   ])('formats a %s count of %d as "%s"', (language, count, expectedText) => {

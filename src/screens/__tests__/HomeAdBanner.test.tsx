@@ -43,5 +43,5 @@ it('reports a link that cannot be opened', async () => {
   fireEvent(queryImage(), 'load');
   ads.shouldFail = true;
   await pressControl(LINK_NAME, 'link');
-  expect(screen.getByText('The link could not be opened.')).toBeOnTheScreen();
+  expect(screen.getByText('Couldn’t open the link.')).toBeOnTheScreen();
 });

@@ -48,7 +48,7 @@ export function DeleteExerciseButton({
       />
       <ConfirmDialog
         isVisible={status === 'confirming'}
-        title={t('goal.delete.action')}
+        title={t('goal.delete.title')}
         message={t('goal.delete.message', { name: exercise.name })}
         confirmLabel={t('common.delete')}
         isDestructive

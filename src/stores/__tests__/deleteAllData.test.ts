@@ -151,7 +151,7 @@ describe.each(['primary', 'secondary'])(
     it('reports the failure', async () => {
       await deleteAllData();
       expect(app.toastStore.getState().toasts).toMatchObject([
-        { message: 'Your data could not be deleted. Please try again.' },
+        { message: 'Couldn’t delete your data. Try again.' },
       ]);
     });
 
