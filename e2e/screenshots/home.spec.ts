@@ -30,7 +30,7 @@ test('Home in progress', async ({ app, page, screenshots }) => {
   await page.getByRole('checkbox').nth(5).tap();
   await page.getByRole('checkbox').nth(6).tap();
   await app.tapButton('common.save');
-  await app.getControl('button', 'home.planRestDays').scrollIntoViewIfNeeded();
+  await app.getControl('button', 'home.restDays').scrollIntoViewIfNeeded();
   await screenshots.captureScreen('home-not-scheduled');
 });
 
@@ -39,7 +39,7 @@ test('Home on a rest day', async ({ app, page, screenshots }) => {
   await page.getByTestId('ad-image').waitFor();
   await screenshots.captureScreen('home-ad');
 
-  await app.tapButton('home.planRestDays');
+  await app.tapButton('home.restDays');
   await screenshots.capturePages('rest-days');
   await page.getByRole('dialog').getByText('23', { exact: true }).tap();
   await page.getByRole('dialog').getByText('27', { exact: true }).tap();

@@ -16,6 +16,10 @@ interface Layout {
   isLandscape: boolean;
   /** The window is narrow or low: a small phone, or any phone in landscape. */
   isCompact: boolean;
+  /** A small phone in portrait, or a slim split view. */
+  isNarrow: boolean;
+  /** A phone in landscape, where a column should become a row. */
+  isCompactLandscape: boolean;
   /** Text is enlarged so much that a row of texts should become a column. */
   isLargeText: boolean;
 }
@@ -23,12 +27,17 @@ interface Layout {
 export function useLayout(): Layout {
   const { width, height } = useWindowDimensions();
   const fontScale = useFontScale();
+  const isLandscape = width > height;
+  const isNarrow = width < REGULAR_MIN_WIDTH;
+  const isCompact = isNarrow || height < REGULAR_MIN_HEIGHT;
   return {
     width,
     height,
     isTwoPane: width >= TWO_PANE_MIN_WIDTH && height >= TWO_PANE_MIN_HEIGHT,
-    isLandscape: width > height,
-    isCompact: width < REGULAR_MIN_WIDTH || height < REGULAR_MIN_HEIGHT,
+    isLandscape,
+    isCompact,
+    isNarrow,
+    isCompactLandscape: isCompact && isLandscape,
     isLargeText: fontScale >= LARGE_TEXT_MIN_FONT_SCALE,
   };
 }

@@ -6,11 +6,15 @@ import House from 'lucide-react-native/icons/house';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '../components/common/AppPressable';
 import { AppText } from '../components/common/AppText';
+import { TAB_LIST_ROLE, TAB_ROLE } from '../components/common/tabRoles';
+import { useLayout } from '../hooks/useLayout';
 import { useTheme } from '../hooks/useTheme';
+import { sizes, spacing } from '../theme/spacing';
 import type { TabParamList } from './routes';
+import { useToastInset } from './useToastInset';
 
 const TABS = {
   Home: { Icon: House, labelKey: 'navigation.home' },
@@ -26,6 +30,8 @@ export function TabBar({
 }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { isCompactLandscape } = useLayout();
+  const handleLayout = useToastInset();
 
   function handleTabPress(route: Route<string>, isSelected: boolean): void {
     const event = navigation.emit({
@@ -40,8 +46,8 @@ export function TabBar({
 
   return (
     <View
-      // VoiceOver announces the children as tabs only inside the `tabbar` trait.
-      accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
+      accessibilityRole={TAB_LIST_ROLE}
+      onLayout={handleLayout}
       style={[
         styles.bar,
         {
@@ -60,12 +66,12 @@ export function TabBar({
         return (
           <AppPressable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={t(labelKey)}
             onPress={() => handleTabPress(route, isSelected)}
-            style={styles.tab}
+            style={[styles.tab, isCompactLandscape && styles.inlineTab]}
           >
             <Icon
               color={color}
@@ -96,5 +102,10 @@ const styles = StyleSheet.create({
     gap: 3,
     maxWidth: 145,
     minHeight: 56,
+  },
+  inlineTab: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
   },
 });

@@ -2,7 +2,7 @@ import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { MascotArtwork } from '../components/artwork/MascotArtwork';
-import { EmptyState } from '../components/common/EmptyState';
+import { EmptyDetailPane } from '../components/common/EmptyDetailPane';
 import { Screen } from '../components/common/Screen';
 import { TwoPane } from '../components/common/TwoPane';
 import { findBuiltInExercise } from '../data/catalog/builtInExercises';
@@ -34,7 +34,7 @@ export function CatalogScreen({
   );
 
   return (
-    <Screen hasReadableWidth={!isTwoPane}>
+    <Screen hasReadableWidth={!isTwoPane} hasEdgeToEdgeScroll={!isTwoPane}>
       <TwoPane
         list={
           <CatalogPane
@@ -47,8 +47,8 @@ export function CatalogScreen({
           selectedExercise ? (
             <HowToPane key={selectedExercise.id} exercise={selectedExercise} />
           ) : (
-            <EmptyState
-              artwork={<MascotArtwork stage={2} size={160} />}
+            <EmptyDetailPane
+              artwork={<MascotArtwork stage={3} size={180} />}
               title={t('catalog.noSelection.title')}
               message={t('catalog.noSelection.message')}
             />

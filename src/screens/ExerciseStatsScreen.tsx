@@ -13,7 +13,7 @@ export function ExerciseStatsScreen({
   useReturnToList('Stats', exerciseId);
 
   return (
-    <Screen hasReadableWidth>
+    <Screen hasReadableWidth hasEdgeToEdgeScroll>
       <DaySheetProvider>
         <ExerciseStatsPane
           exerciseId={exerciseId}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Barbell } from '../components/barbell/Barbell';
-import { EmptyState } from '../components/common/EmptyState';
+import { EmptyDetailPane } from '../components/common/EmptyDetailPane';
 import { Screen } from '../components/common/Screen';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { TwoPane } from '../components/common/TwoPane';
@@ -60,7 +60,7 @@ export function HomeScreen({
           selectedGoal ? (
             <CounterPane key={selectedGoal.exerciseId} goal={selectedGoal} />
           ) : (
-            <EmptyState
+            <EmptyDetailPane
               artwork={
                 <Barbell
                   plateThemeId={plateThemeId}

@@ -12,8 +12,7 @@ export function HowToScreen({
 }: RootScreenProps<'HowTo'>): ReactElement {
   const { exerciseId } = route.params;
   const exercise = findBuiltInExercise(exerciseId);
-  const { isCompact, isLandscape } = useLayout();
-  const hasTwoColumns = isCompact && isLandscape;
+  const hasTwoColumns = useLayout().isCompactLandscape;
   useReturnToList('Catalog', exerciseId);
   return (
     <Screen hasReadableWidth={!hasTwoColumns}>

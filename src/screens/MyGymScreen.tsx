@@ -43,9 +43,8 @@ export function MyGymScreen(): ReactElement {
     useStores().rewardStore,
     state => state.metrics,
   );
-  const { isSplit, mascotLayout, isPreviewSticky, columnCount } = useGymLayout(
-    section !== 'medal',
-  );
+  const { isSplit, mascotLayout, isPreviewSticky, columnCount } =
+    useGymLayout(section);
   const getStatus = useUnlockableStatus();
   const { previewedItem, playCount, chooseItem } = useGalleryPreview(section);
   const scrollRef = useRef<ScrollView>(null);

@@ -34,7 +34,7 @@ export function PrivacyScreen({
 }: RootScreenProps<'Privacy'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen hasReadableWidth>
+    <Screen hasReadableWidth hasEdgeToEdgeScroll>
       <DetailHeader
         title={t('navigation.privacy')}
         onBack={() => navigation.goBack()}

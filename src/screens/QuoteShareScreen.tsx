@@ -26,14 +26,13 @@ export function QuoteShareScreen({
   const { t } = useTranslation();
   const { imageSharing } = useServices();
   const { toastStore } = useStores();
-  const { width, isLandscape, isCompact } = useLayout();
+  const { width, isCompactLandscape } = useLayout();
   const cardRef = useRef<View>(null);
   const [quoteIndex, setQuoteIndex] = useState(() =>
     QUOTE_IDS.findIndex(quoteId => quoteId === route.params.quoteId),
   );
   const [colorId, setColorId] = useState<QuoteCardColorId>('mint');
   const [isSharing, setIsSharing] = useState(false);
-  const isSideBySide = isLandscape && isCompact;
   const colorPicker = (
     <QuoteColorPicker value={colorId} onChange={setColorId} />
   );
@@ -64,7 +63,7 @@ export function QuoteShareScreen({
           />
         }
       />
-      <View style={[styles.content, isSideBySide && styles.row]}>
+      <View style={[styles.content, isCompactLandscape && styles.row]}>
         <View style={styles.column}>
           <QuoteCardPreview
             ref={cardRef}
@@ -72,10 +71,10 @@ export function QuoteShareScreen({
             colorId={colorId}
             width={Math.min(width, sizes.readableWidth) - 2 * spacing.gutter}
           />
-          {!isSideBySide && colorPicker}
+          {!isCompactLandscape && colorPicker}
         </View>
-        <View style={isSideBySide && styles.column}>
-          {isSideBySide && colorPicker}
+        <View style={isCompactLandscape && styles.column}>
+          {isCompactLandscape && colorPicker}
           <Button
             label={t('quotes.shareImage')}
             icon={Share}

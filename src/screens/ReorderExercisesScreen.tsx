@@ -58,7 +58,7 @@ export function ReorderExercisesScreen({
   }
 
   return (
-    <Screen hasReadableWidth>
+    <Screen hasReadableWidth hasEdgeToEdgeScroll>
       <DetailHeader
         title={t('home.reorder.title')}
         subtitle={t('home.reorder.hint')}

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EmptyDetailPane } from '../components/common/EmptyDetailPane';
 import { Screen } from '../components/common/Screen';
 import { TabHeader } from '../components/common/TabHeader';
 import { TwoPane } from '../components/common/TwoPane';
-import { NoExerciseSelected } from '../components/stats/NoExerciseSelected';
+import { StatsArtwork } from '../components/stats/StatsArtwork';
 import { StatsSkeleton } from '../components/stats/StatsSkeleton';
 import { calculateLifetimeTotals } from '../domain/history';
+import { useLayout } from '../hooks/useLayout';
 import { useListSelection } from '../navigation/useListSelection';
 import { DaySheetProvider } from './day/DaySheetProvider';
 import { ExerciseStatsPane } from './stats/ExerciseStatsPane';
@@ -17,25 +19,39 @@ export function StatsScreen(): ReactElement {
   const { t } = useTranslation();
   const timeline = useTimeline();
   const { selectedExerciseId, openDetail } = useListSelection();
-  const hasWorkouts =
-    timeline !== null &&
-    calculateLifetimeTotals(timeline.history, timeline.today).activeDayCount >
-      0;
+  const { isTwoPane } = useLayout();
+  const header = (
+    <TabHeader eyebrow={t('stats.eyebrow')} title={t('navigation.stats')} />
+  );
 
-  if (!hasWorkouts) {
+  if (!timeline) {
     return (
-      <Screen>
-        <TabHeader eyebrow={t('stats.eyebrow')} title={t('navigation.stats')} />
-        {timeline ? (
-          <NoWorkouts today={timeline.today} />
-        ) : (
-          <StatsSkeleton chartPosition="aboveTiles" />
-        )}
+      <Screen hasReadableWidth={!isTwoPane}>
+        <TwoPane
+          list={
+            <>
+              {header}
+              <StatsSkeleton chartPosition="aboveTiles" />
+            </>
+          }
+          detail={null}
+        />
+      </Screen>
+    );
+  }
+  if (
+    calculateLifetimeTotals(timeline.history, timeline.today).activeDayCount ===
+    0
+  ) {
+    return (
+      <Screen hasReadableWidth>
+        {header}
+        <NoWorkouts today={timeline.today} />
       </Screen>
     );
   }
   return (
-    <Screen>
+    <Screen hasReadableWidth={!isTwoPane}>
       <DaySheetProvider>
         <TwoPane
           list={
@@ -49,7 +65,11 @@ export function StatsScreen(): ReactElement {
             selectedExerciseId ? (
               <ExerciseStatsPane exerciseId={selectedExerciseId} />
             ) : (
-              <NoExerciseSelected />
+              <EmptyDetailPane
+                artwork={<StatsArtwork />}
+                title={t('stats.noSelection.title')}
+                message={t('stats.noSelection.message')}
+              />
             )
           }
         />

@@ -29,8 +29,8 @@ export interface ThemeColors {
   /** Chart bars. Its contrast is too low for text. */
   neutralData: string;
   danger: string;
-  /** A switch that is off, and an unselected radio button. */
-  switchTrack: string;
+  /** A shape that must stand out from a card: a field's border, an unselected radio button, a switch that is off. */
+  outline: string;
   switchThumb: string;
   heroGradient: readonly string[];
   heroBorder: string;
@@ -61,7 +61,7 @@ export const darkColors: ThemeColors = {
   record: '#FFB800',
   neutralData: '#5B7A95',
   danger: '#F07B77',
-  switchTrack: '#666B73',
+  outline: '#666B73',
   switchThumb: '#FFFFFF',
   heroGradient: ['#3B5640', '#1D3427', '#1A2A22'],
   heroBorder: '#8DC28A59',
@@ -100,7 +100,7 @@ export const lightColors: ThemeColors = {
   record: '#835C00',
   neutralData: '#7390A9',
   danger: '#B03733',
-  switchTrack: '#8E958E',
+  outline: '#8E958E',
   switchThumb: '#FFFFFF',
   heroGradient: ['#CBE6C6', '#E6F3E2', '#F0F8ED'],
   heroBorder: '#8DC28A66',

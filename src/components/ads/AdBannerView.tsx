@@ -42,7 +42,12 @@ export function AdBannerView({
         onPress={() => onPress()}
         style={styles.link}
       >
-        <AppText variant="label" tone="textSecondary" maxFontScale={1.3}>
+        <AppText
+          variant="label"
+          tone="textSecondary"
+          maxFontScale={1.3}
+          style={styles.label}
+        >
           {t('ads.label')}
         </AppText>
         <View style={styles.imageFrame}>
@@ -86,6 +91,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     alignSelf: 'center',
   },
+  label: { flexShrink: 0 },
   imageFrame: { flexShrink: 1, width: BANNER_WIDTH },
   image: {
     width: '100%',

@@ -1,4 +1,11 @@
-import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
+import {
+  memo,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  type ReactElement,
+} from 'react';
 import {
   FlatList,
   Keyboard,
@@ -9,6 +16,7 @@ import type { CatalogEntry } from '../../data/catalog/catalogEntries';
 import type { GoalsInForce } from '../../domain/goal';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme/spacing';
+import { ScrollPaddingContext } from '../common/Screen';
 import { SectionLabel } from '../common/SectionLabel';
 import { CatalogRow } from './CatalogRow';
 
@@ -28,6 +36,7 @@ function CatalogListView({
   onOpen,
 }: CatalogListProps): ReactElement {
   const { formatNumber } = useFormatters();
+  const paddingBottom = useContext(ScrollPaddingContext);
   const listRef = useRef<FlatList<CatalogEntry>>(null);
 
   useEffect(() => {
@@ -61,7 +70,7 @@ function CatalogListView({
       windowSize={5}
       onScrollBeginDrag={() => Keyboard.dismiss()}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
     />
   );
 }
@@ -72,6 +81,5 @@ const styles = StyleSheet.create({
   content: {
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingBottom: spacing.lg,
   },
 });

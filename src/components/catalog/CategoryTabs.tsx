@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import type { ExerciseCategory } from '../../domain/exercise';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { spacing } from '../../theme/spacing';
+import { TAB_LIST_ROLE } from '../common/tabRoles';
 import { CategoryChips } from './CategoryChips';
 
 interface CategoryTabsProps {
@@ -37,7 +38,7 @@ function CategoryTabsView({
     <ScrollView
       ref={scrollViewRef}
       horizontal
-      role="tablist"
+      accessibilityRole={TAB_LIST_ROLE}
       aria-label={t('catalog.categories')}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}

@@ -25,7 +25,7 @@ export function NoSearchResults({
   return (
     <ScrollContent contentContainerStyle={styles.content}>
       <EmptyState
-        artwork={!isCompact && <MascotArtwork stage={1} size={120} />}
+        artwork={!isCompact && <MascotArtwork stage={2} size={130} />}
         title={title}
         message={t('catalog.noResults.message')}
         action={{

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { useTheme } from '../../hooks/useTheme';
 import { radii } from '../../theme/radii';
 import { getHitSlop, sizes, spacing } from '../../theme/spacing';
@@ -56,7 +57,7 @@ export function Button({
   onPress,
   variant = 'primary',
   size = 'large',
-  icon: Icon,
+  icon,
   fontSize,
   isFigure,
   isDisabled,
@@ -64,10 +65,13 @@ export function Button({
   ...pressableProps
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const { backgroundColor, contentColor } = isDisabled
+  const { isCompact, isLargeText } = useLayout();
+  const { backgroundColor, borderColor, contentColor } = isDisabled
     ? getDisabledColors(variant, colors)
     : getControlColors(variant, colors);
   const { minHeight, borderRadius, labelSize, iconSize } = SIZE_METRICS[size];
+  // Large text in a small window needs the icon's width.
+  const Icon = isCompact && isLargeText ? undefined : icon;
   return (
     <AppPressable
       hitSlop={getHitSlop(minHeight)}
@@ -76,7 +80,8 @@ export function Button({
       onPress={() => onPress()}
       style={[
         styles.button,
-        { backgroundColor, minHeight, borderRadius },
+        { backgroundColor, borderColor, minHeight, borderRadius },
+        borderColor !== undefined && styles.outlined,
         style,
       ]}
     >
@@ -107,5 +112,6 @@ const styles = StyleSheet.create({
     // A disabled button changes colour instead of fading, so that its label stays readable.
     opacity: 1,
   },
+  outlined: { borderWidth: 1 },
   label: { flexShrink: 1 },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { getHitSlop } from '../../theme/spacing';
 import { AppPressable, type AppPressableProps } from './AppPressable';
 import { Badge, BADGE_HEIGHT, type BadgeProps } from './Badge';
+import { TAB_ROLE } from './tabRoles';
 
 interface ChipProps
   extends Omit<BadgeProps, 'isFilled'>, Omit<AppPressableProps, 'children'> {
@@ -22,7 +23,7 @@ export function Chip({
   const isCheckable = role === 'radio' || role === 'checkbox';
   return (
     <AppPressable
-      role={role}
+      role={role === 'tab' ? TAB_ROLE : role}
       aria-checked={isCheckable ? isSelected : undefined}
       aria-selected={isCheckable ? undefined : isSelected}
       hitSlop={getHitSlop(BADGE_HEIGHT)}

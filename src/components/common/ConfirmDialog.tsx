@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii } from '../../theme/radii';
 import { spacing } from '../../theme/spacing';
@@ -8,6 +8,7 @@ import { AppModal, type ModalProps } from './AppModal';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
+import { ModalScrollView } from './ModalScrollView';
 
 interface ConfirmDialogProps extends ModalProps {
   title: string;
@@ -38,17 +39,14 @@ export function ConfirmDialog({
         aria-label={title}
         style={[styles.dialog, { marginBottom: insets.bottom + spacing.lg }]}
       >
-        <ScrollView
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.texts}
-        >
+        <ModalScrollView contentContainerStyle={styles.texts}>
           <AppText variant="heading" role="heading">
             {title}
           </AppText>
           <AppText tone="textSecondary" maxFontScale={1.6}>
             {message}
           </AppText>
-        </ScrollView>
+        </ModalScrollView>
         <View style={styles.buttons}>
           <Button
             label={cancelLabel ?? t('common.cancel')}

@@ -2,6 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { sizes, spacing } from '../../theme/spacing';
 import { AppText } from './AppText';
 import { HeaderActions } from './HeaderActions';
@@ -25,8 +26,9 @@ export function DetailHeader({
   actions,
 }: DetailHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow } = useLayout();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isNarrow && styles.narrowHeader]}>
       {onBack && (
         <IconButton
           icon={ChevronLeft}
@@ -38,6 +40,7 @@ export function DetailHeader({
         <AppText
           variant="heading"
           role="heading"
+          fontSize={isNarrow ? 17 : undefined}
           maxFontScale={MAX_HEADER_FONT_SCALE}
           numberOfLines={2}
         >
@@ -47,6 +50,7 @@ export function DetailHeader({
           <AppText
             variant="caption"
             tone="textSecondary"
+            fontSize={isNarrow ? 12 : undefined}
             maxFontScale={MAX_HEADER_FONT_SCALE}
             numberOfLines={2}
           >
@@ -67,5 +71,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.md,
   },
+  narrowHeader: { gap: spacing.sm },
   titles: { flex: 1, minHeight: sizes.control, justifyContent: 'center' },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { useTheme } from '../../hooks/useTheme';
 import { radii } from '../../theme/radii';
 import { spacing } from '../../theme/spacing';
@@ -14,6 +15,7 @@ interface DoneStampProps {
 export function DoneStamp({ size }: DoneStampProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const smallFontSize = useLayout().isNarrow ? 11 : 14;
   const isLarge = size === 'large';
   const color = isLarge ? colors.heroAccent : colors.accent;
   return (
@@ -36,7 +38,7 @@ export function DoneStamp({ size }: DoneStampProps): ReactElement {
         <AppText
           variant="caption"
           weight="extraBold"
-          fontSize={isLarge ? 32 : 14}
+          fontSize={isLarge ? 32 : smallFontSize}
           maxFontScale={isLarge ? 1 : 1.3}
           color={color}
           numberOfLines={1}

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { radii } from '../../theme/radii';
 import { spacing } from '../../theme/spacing';
 import { AppText } from './AppText';
@@ -27,17 +28,23 @@ export function EmptyState({
   footnote,
   isHero = false,
 }: EmptyStateProps): ReactElement {
+  const { isCompact, isCompactLandscape } = useLayout();
   const Container = isHero ? HeroCard : View;
   const secondaryTone = isHero ? 'heroTextSecondary' : 'textSecondary';
   return (
-    <Container style={styles.container}>
+    <Container
+      style={[
+        styles.container,
+        isCompact && styles.compact,
+        isCompactLandscape && styles.row,
+      ]}
+    >
+      {artwork ? <View aria-hidden>{artwork}</View> : null}
       <View style={styles.column}>
-        <View aria-hidden style={styles.artwork}>
-          {artwork}
-        </View>
         <AppText
           variant={isHero ? 'value' : 'heading'}
           role="heading"
+          maxFontScale={1.3}
           align="center"
         >
           {title}
@@ -52,9 +59,19 @@ export function EmptyState({
             {message}
           </AppText>
         ) : null}
-        {action && <Button {...action} style={styles.action} />}
+        {action && (
+          <Button
+            {...action}
+            style={isCompact ? styles.compactAction : styles.action}
+          />
+        )}
         {footnote ? (
-          <AppText variant="caption" tone={secondaryTone} align="center">
+          <AppText
+            variant="caption"
+            maxFontScale={1.6}
+            tone={secondaryTone}
+            align="center"
+          >
             {footnote}
           </AppText>
         ) : null}
@@ -68,10 +85,13 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    gap: spacing.md,
     padding: spacing.xxl,
     borderRadius: radii.counterCard,
   },
-  column: { gap: spacing.sm, width: '100%', maxWidth: 360 },
-  artwork: { alignItems: 'center', marginBottom: spacing.xs },
+  compact: { padding: spacing.md },
+  row: { flexDirection: 'row' },
+  column: { flexShrink: 1, gap: spacing.sm, width: '100%', maxWidth: 360 },
   action: { marginTop: spacing.xl, marginBottom: 6 },
+  compactAction: { marginTop: spacing.xs },
 });

@@ -26,14 +26,22 @@ export function IconButton({
   ...pressableProps
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
-  const { backgroundColor, contentColor } = getControlColors(variant, colors);
+  const { backgroundColor, borderColor, contentColor } = getControlColors(
+    variant,
+    colors,
+  );
   return (
     <AppPressable
       aria-label={label}
       hitSlop={getHitSlop(sizes.control)}
       {...pressableProps}
       onPress={() => onPress()}
-      style={[styles.button, { backgroundColor }, style]}
+      style={[
+        styles.button,
+        { backgroundColor, borderColor },
+        borderColor !== undefined && styles.outlined,
+        style,
+      ]}
     >
       <Icon color={contentColor} size={iconSize} />
     </AppPressable>
@@ -48,4 +56,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  outlined: { borderWidth: 1 },
 });

@@ -54,7 +54,7 @@ export function OptionSheet<Value extends string | number | null>({
                 optionValue === value ? (
                   <CircleCheck color={colors.accent} size={22} />
                 ) : (
-                  <Circle color={colors.switchTrack} size={22} />
+                  <Circle color={colors.outline} size={22} />
                 )
               }
             />

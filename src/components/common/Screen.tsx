@@ -1,17 +1,22 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets, type Edge } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../hooks/useTheme';
-import { sizes } from '../../theme/spacing';
+import { sizes, spacing } from '../../theme/spacing';
 import { ScreenGlow } from './ScreenGlow';
 
-const TAB_SCREEN_EDGES: readonly Edge[] = ['top', 'left', 'right'];
-const ALL_EDGES: readonly Edge[] = [...TAB_SCREEN_EDGES, 'bottom'];
+/** The bottom padding for the content of the screen's scroll view. */
+export const ScrollPaddingContext = createContext<number>(spacing.lg);
 
 interface ScreenProps {
-  /** The safe-area edges to clear. Defaults to all, except the bottom above the tab bar. */
-  edges?: readonly Edge[];
+  /** The screen ends in a scroll view, which passes under the home indicator. */
+  hasEdgeToEdgeScroll?: boolean;
   /** Centres the content in a column of `sizes.readableWidth` on a wide window. */
   hasReadableWidth?: boolean;
   children: ReactNode;
@@ -19,21 +24,20 @@ interface ScreenProps {
 
 /** The root of a screen. It adds no gutter: headers, `ScrollContent` and `ScreenFooter` have their own. */
 export function Screen({
-  edges,
+  hasEdgeToEdgeScroll = false,
   hasReadableWidth = false,
   children,
 }: ScreenProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const safeEdges = edges ?? (hasTabBar ? TAB_SCREEN_EDGES : ALL_EDGES);
-  const getInset = (edge: Edge): number =>
-    safeEdges.includes(edge) ? insets[edge] : 0;
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
+  const scrollInset = hasEdgeToEdgeScroll ? bottomInset : 0;
   const safeAreaStyle = {
-    paddingTop: getInset('top'),
-    paddingRight: getInset('right'),
-    paddingBottom: getInset('bottom'),
-    paddingLeft: getInset('left'),
+    paddingTop: insets.top,
+    paddingRight: insets.right,
+    paddingBottom: bottomInset - scrollInset,
+    paddingLeft: insets.left,
   };
 
   return (
@@ -45,7 +49,9 @@ export function Screen({
       <ScreenGlow />
       <View style={[styles.content, safeAreaStyle]}>
         <View style={[styles.content, hasReadableWidth && styles.readable]}>
-          {children}
+          <ScrollPaddingContext value={scrollInset + spacing.lg}>
+            {children}
+          </ScrollPaddingContext>
         </View>
       </View>
     </KeyboardAvoidingView>

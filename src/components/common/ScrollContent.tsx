@@ -1,6 +1,7 @@
-import type { ReactElement, Ref } from 'react';
+import { useContext, type ReactElement, type Ref } from 'react';
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { spacing } from '../../theme/spacing';
+import { ScrollPaddingContext } from './Screen';
 
 interface ScrollContentProps extends ScrollViewProps {
   ref?: Ref<ScrollView>;
@@ -11,11 +12,16 @@ export function ScrollContent({
   contentContainerStyle,
   ...scrollViewProps
 }: ScrollContentProps): ReactElement {
+  const paddingBottom = useContext(ScrollPaddingContext);
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       {...scrollViewProps}
-      contentContainerStyle={[styles.content, contentContainerStyle]}
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom },
+        contentContainerStyle,
+      ]}
     />
   );
 }
@@ -25,6 +31,5 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.cardGap,
     paddingHorizontal: spacing.gutter,
-    paddingBottom: spacing.lg,
   },
 });

@@ -35,10 +35,12 @@ export function SectionLabel({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
     paddingTop: 6,
     paddingHorizontal: 2,
   },
-  label: { flex: 1 },
+  label: { flexShrink: 1 },
 });

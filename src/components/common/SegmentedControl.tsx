@@ -31,7 +31,7 @@ export function SegmentedControl<Value extends string | number>({
   isDisabled,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
-  const { isLargeText } = useLayout();
+  const { isLargeText, isNarrow } = useLayout();
   const hasTwoColumns = isLargeText && options.length > 3;
   return (
     <View
@@ -57,12 +57,13 @@ export function SegmentedControl<Value extends string | number>({
             <View
               style={[
                 styles.highlight,
+                isNarrow && styles.narrowHighlight,
                 isSelected && { backgroundColor: colors.raised },
               ]}
             >
               <AppText
                 variant="caption"
-                fontSize={14}
+                fontSize={isNarrow ? 13 : 14}
                 weight="semiBold"
                 maxFontScale={1.6}
                 tone={isSelected ? 'accent' : 'textSecondary'}
@@ -100,4 +101,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.control - SEGMENT_INSET,
   },
+  narrowHighlight: { paddingHorizontal: 2 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -13,6 +13,7 @@ import { durations } from '../../theme/motion';
 import { radii } from '../../theme/radii';
 import { sizes, spacing } from '../../theme/spacing';
 import { AppText } from './AppText';
+import { ModalScrollView } from './ModalScrollView';
 
 const CLOSE_DISTANCE = 80;
 /** In dp per second. */
@@ -37,6 +38,9 @@ export function SheetPanel({
 }: SheetPanelProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const bottomInsetStyle = {
+    paddingBottom: Math.max(insets.bottom, spacing.sm) + spacing.sm,
+  };
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: dragOffset.get() }],
@@ -63,14 +67,7 @@ export function SheetPanel({
 
   return (
     <Animated.View
-      style={[
-        styles.panel,
-        {
-          backgroundColor: colors.card,
-          paddingBottom: Math.max(insets.bottom, spacing.sm),
-        },
-        dragStyle,
-      ]}
+      style={[styles.panel, { backgroundColor: colors.card }, dragStyle]}
     >
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false} style={styles.section}>
@@ -89,14 +86,18 @@ export function SheetPanel({
           </View>
         </View>
       </GestureDetector>
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.section, styles.content]}
+      <ModalScrollView
+        contentContainerStyle={[
+          styles.section,
+          styles.content,
+          !footer && bottomInsetStyle,
+        ]}
       >
         {children}
-      </ScrollView>
-      {footer ? <View style={styles.section}>{footer}</View> : null}
+      </ModalScrollView>
+      {footer ? (
+        <View style={[styles.section, bottomInsetStyle]}>{footer}</View>
+      ) : null}
     </Animated.View>
   );
 }

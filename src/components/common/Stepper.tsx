@@ -11,7 +11,6 @@ import { StepperInput } from './StepperInput';
 
 /** With less room for the label, the controls wrap below it. */
 const MIN_LABEL_WIDTH = 92;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface StepperProps {
   label: string;
@@ -32,6 +31,8 @@ export function Stepper({
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
   const fontScale = useFontScale();
+  const increaseLabel = t('common.increase', { label });
+  const decreaseLabel = t('common.decrease', { label });
 
   function applyStep(step: number): void {
     onChange(Math.min(max, Math.max(min, value + step)));
@@ -52,7 +53,10 @@ export function Stepper({
         aria-valuemax={max}
         aria-valuenow={value}
         aria-valuetext={String(value)}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        accessibilityActions={[
+          { name: 'increment', label: increaseLabel },
+          { name: 'decrement', label: decreaseLabel },
+        ]}
         onAccessibilityAction={handleAccessibilityAction}
         style={[styles.label, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}
       >
@@ -61,7 +65,7 @@ export function Stepper({
       <View style={styles.controls}>
         <StepperButton
           icon={Minus}
-          label={t('common.decrease', { label })}
+          label={decreaseLabel}
           variant="secondary"
           isDisabled={value <= min}
           onStep={() => applyStep(-1)}
@@ -75,7 +79,7 @@ export function Stepper({
         />
         <StepperButton
           icon={Plus}
-          label={t('common.increase', { label })}
+          label={increaseLabel}
           variant="tint"
           isDisabled={value >= max}
           onStep={() => applyStep(1)}

@@ -22,7 +22,7 @@ interface SwitchIndicatorProps {
 export function SwitchIndicator({ isOn }: SwitchIndicatorProps): ReactElement {
   const { colors } = useTheme();
   const duration = useReducedMotion() ? 0 : durations.fast;
-  const trackColor = isOn ? colors.accentFill : colors.switchTrack;
+  const trackColor = isOn ? colors.accentFill : colors.outline;
   const trackStyle = useAnimatedStyle(() => ({
     backgroundColor: withTiming(trackColor, { duration }),
   }));

@@ -42,7 +42,9 @@ export function TextField({
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   useAnnouncement(errorMessage);
-  const validBorderColor = isFocused ? colors.accentFill : colors.track;
+  // Without an icon, only the border identifies an empty field.
+  const idleBorderColor = Icon ? colors.track : colors.outline;
+  const validBorderColor = isFocused ? colors.accentFill : idleBorderColor;
   const borderColor = errorMessage ? colors.danger : validBorderColor;
 
   return (

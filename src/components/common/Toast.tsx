@@ -1,14 +1,22 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useLayout } from '../../hooks/useLayout';
 import { useTheme } from '../../hooks/useTheme';
 import { durations } from '../../theme/motion';
 import { radii } from '../../theme/radii';
 import { sizes, spacing } from '../../theme/spacing';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { ToastInsetContext } from './ToastInsetProvider';
+import { LIST_PANE_SIZE } from './TwoPane';
 
 interface ToastProps {
   message: string;
@@ -18,8 +26,9 @@ interface ToastProps {
 }
 
 /**
- * Positions itself over the header, clear of the Counter card, the keyboard and
- * the tab bar. Give each toast its own `key`, so that a repeated message restarts the timeout.
+ * Never covers the Counter card: it is above the tab bar, within the list pane of
+ * two, and over the header on a screen without a tab bar.
+ * Give each toast its own `key`, so that a repeated message restarts the timeout.
  */
 export function Toast({
   message,
@@ -28,6 +37,10 @@ export function Toast({
 }: ToastProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const bottomInset = useContext(ToastInsetContext);
+  const { isCompactLandscape, isLargeText, isTwoPane } = useLayout();
+  const isStacked = isLargeText && !isCompactLandscape;
+  const isAtBottom = bottomInset > 0;
   const handleTimeout = useEffectEvent(onDismiss);
   useAnnouncement(message);
 
@@ -45,7 +58,9 @@ export function Toast({
     <View
       style={[
         styles.overlay,
-        { top: insets.top, left: insets.left, right: insets.right },
+        isAtBottom ? { bottom: bottomInset } : { top: insets.top },
+        { left: insets.left },
+        isAtBottom && isTwoPane ? styles.listPane : { right: insets.right },
       ]}
     >
       <Animated.View
@@ -53,14 +68,15 @@ export function Toast({
         entering={FadeIn.duration(durations.fast)}
         style={[
           styles.toast,
+          !isStacked && styles.row,
           {
             backgroundColor: colors.raised,
-            borderColor: colors.border,
+            borderColor: colors.outline,
             boxShadow: `0 6px 20px ${colors.shadow}`,
           },
         ]}
       >
-        <View style={styles.message}>
+        <View style={[styles.message, !isStacked && styles.rowMessage]}>
           <AppText
             role="alert"
             variant="caption"
@@ -76,7 +92,7 @@ export function Toast({
             variant="text"
             size="medium"
             onPress={handleActionPress}
-            style={styles.action}
+            style={isStacked ? styles.stackedAction : styles.rowAction}
           />
         )}
       </Animated.View>
@@ -88,24 +104,26 @@ const styles = StyleSheet.create({
   overlay: {
     position: 'absolute',
     alignItems: 'center',
-    paddingTop: spacing.sm,
+    paddingVertical: spacing.sm,
     paddingHorizontal: spacing.md,
     pointerEvents: 'box-none',
   },
+  listPane: { ...LIST_PANE_SIZE, marginLeft: spacing.sm },
   toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    justifyContent: 'center',
     width: '100%',
     maxWidth: sizes.readableWidth,
     minHeight: 56,
     borderRadius: radii.button,
     borderWidth: 1,
   },
+  row: { flexDirection: 'row', alignItems: 'center' },
   message: {
-    flex: 1,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     pointerEvents: 'none',
   },
-  action: { maxWidth: '45%' },
+  rowMessage: { flex: 1 },
+  rowAction: { maxWidth: '45%' },
+  stackedAction: { alignSelf: 'flex-end', marginTop: -spacing.md },
 });

@@ -4,6 +4,10 @@ import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme/spacing';
 
 const LIST_CONTENT_WIDTH = 400;
+export const LIST_PANE_SIZE = {
+  width: LIST_CONTENT_WIDTH + 2 * spacing.gutter,
+  maxWidth: '48%',
+} as const;
 
 interface TwoPaneProps {
   list: ReactNode;
@@ -16,7 +20,7 @@ export function TwoPane({ list, detail }: TwoPaneProps): ReactElement {
   const { isTwoPane } = useLayout();
   return (
     <View style={[styles.panes, isTwoPane && styles.inset]}>
-      <View style={isTwoPane ? styles.listPane : styles.pane}>{list}</View>
+      <View style={isTwoPane ? LIST_PANE_SIZE : styles.pane}>{list}</View>
       {isTwoPane && <View style={styles.pane}>{detail}</View>}
     </View>
   );
@@ -26,5 +30,4 @@ const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   inset: { paddingHorizontal: spacing.sm },
   pane: { flex: 1 },
-  listPane: { width: LIST_CONTENT_WIDTH + 2 * spacing.gutter, maxWidth: '48%' },
 });

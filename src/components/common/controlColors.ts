@@ -13,6 +13,8 @@ export type ControlVariant =
 interface ControlColors {
   backgroundColor?: string;
   contentColor: string;
+  /** Outlines a fill that is close to the screen's background. */
+  borderColor?: string;
 }
 
 export function getControlColors(
@@ -26,7 +28,11 @@ export function getControlColors(
         contentColor: colors.onPrimary,
       };
     case 'secondary':
-      return { backgroundColor: colors.raised, contentColor: colors.text };
+      return {
+        backgroundColor: colors.raised,
+        contentColor: colors.text,
+        borderColor: colors.track,
+      };
     case 'tint':
       return {
         backgroundColor: getTint(colors.accent, colors.card),

@@ -14,6 +14,9 @@ import { CountRing } from './CountRing';
 import { FloatingAmount } from './FloatingAmount';
 import { SetStatus } from './SetStatus';
 
+/** The slot height that fits the tallest banner at full size. */
+const FULL_BANNER_HEIGHT = 70;
+
 export interface CounterDisplayContent {
   reps: number;
   goal: Goal;
@@ -49,8 +52,16 @@ export function CounterDisplay({
   const { isRow, bannerHeight, ringSize, barbellWidth, maxFontScale } =
     calculateCounterLayout(width, height, fontScale);
   const progress = calculateSetProgress(reps, goal);
+  const bannerScale = Math.min(1, bannerHeight / FULL_BANNER_HEIGHT);
   const bannerSlot = (
-    <View style={[styles.bannerSlot, { height: bannerHeight }]}>{banner}</View>
+    <View
+      style={[
+        styles.bannerSlot,
+        { height: bannerHeight, transform: [{ scale: bannerScale }] },
+      ]}
+    >
+      {banner}
+    </View>
   );
   const hintText = (
     <AppText

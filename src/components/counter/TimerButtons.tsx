@@ -28,7 +28,7 @@ export function TimerButtons({
   onStop,
 }: TimerButtonsProps): ReactElement {
   const { t } = useTranslation();
-  const { isLargeText } = useLayout();
+  const { isLargeText, isNarrow } = useLayout();
   const isRunning = timerState === 'running';
   const primaryIcon = isRunning ? Pause : Play;
   return (
@@ -36,7 +36,7 @@ export function TimerButtons({
       <Button
         variant="secondary"
         size="extraLarge"
-        fontSize={17}
+        fontSize={isNarrow ? 14 : 17}
         icon={isLargeText ? undefined : Square}
         label={t('timer.stop')}
         isDisabled={timerState === 'idle'}
@@ -45,7 +45,7 @@ export function TimerButtons({
       />
       <Button
         size="extraLarge"
-        fontSize={isLargeText ? 17 : 20}
+        fontSize={isLargeText || isNarrow ? 17 : 20}
         icon={isLargeText ? undefined : primaryIcon}
         label={t(PRIMARY_LABEL_KEYS[timerState])}
         onPress={isRunning ? onPause : onStart}

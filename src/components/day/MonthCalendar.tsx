@@ -10,6 +10,7 @@ import {
   type LocalDate,
   type Weekday,
 } from '../../domain/localDate';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatters } from '../../hooks/useFormatters';
 import { capitalizeText } from '../../i18n/formatPastDates';
 import { sizes, spacing } from '../../theme/spacing';
@@ -49,7 +50,14 @@ export function MonthCalendar({
   const { t } = useTranslation();
   const { formatMonthYear, formatWeekday } = useFormatters();
   const [monthOffset, setMonthOffset] = useState(0);
+  const [announcement, setAnnouncement] = useState<string>();
   const monthStart = getMonthStart(todayDate, monthOffset);
+  useAnnouncement(announcement);
+
+  function showMonth(nextOffset: number): void {
+    setMonthOffset(nextOffset);
+    setAnnouncement(formatMonthYear(getMonthStart(todayDate, nextOffset)));
+  }
 
   return (
     <View>
@@ -57,7 +65,7 @@ export function MonthCalendar({
         <AppText
           variant="name"
           role="heading"
-          aria-live="polite"
+
           maxFontScale={1.4}
           style={styles.fill}
         >
@@ -67,7 +75,7 @@ export function MonthCalendar({
           icon={ChevronLeft}
           label={t('day.previousMonth')}
           isDisabled={monthStart <= minDate}
-          onPress={() => setMonthOffset(monthOffset - 1)}
+          onPress={() => showMonth(monthOffset - 1)}
         />
         <IconButton
           icon={ChevronRight}
@@ -75,7 +83,7 @@ export function MonthCalendar({
           isDisabled={
             maxDate !== undefined && getMonthEnd(monthStart) >= maxDate
           }
-          onPress={() => setMonthOffset(monthOffset + 1)}
+          onPress={() => showMonth(monthOffset + 1)}
         />
       </View>
       <View aria-hidden style={[styles.week, styles.weekdays]}>
@@ -121,7 +129,8 @@ export function MonthCalendar({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  week: { flexDirection: 'row', marginHorizontal: -DAY_TILE_INSET },
+  // Extends into the card's padding, which makes each day 48 dp wide on a 390 dp window.
+  week: { flexDirection: 'row', marginHorizontal: -2 * DAY_TILE_INSET },
   weekdays: { marginTop: spacing.md, marginBottom: spacing.xs },
   fixedHeight: { height: MAX_WEEK_COUNT * sizes.touchTarget },
   fill: { flex: 1 },

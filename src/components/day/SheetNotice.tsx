@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -29,6 +30,7 @@ export function SheetNotice({
         { backgroundColor: getTint(colors.accent, colors.card) },
       ]}
     >
+      <Check color={colors.accent} size={18} />
       <AppText
         role="alert"
         variant="caption"
@@ -55,11 +57,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: sizes.touchTarget,
+    paddingLeft: 14,
     borderRadius: radii.control,
   },
   message: {
     flex: 1,
-    marginLeft: 14,
+    marginLeft: spacing.sm,
     marginRight: spacing.xs,
     marginVertical: spacing.sm,
   },

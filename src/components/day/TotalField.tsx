@@ -37,7 +37,7 @@ export function TotalField({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const validBorderColor = isFocused ? colors.accentFill : colors.track;
+  const validBorderColor = isFocused ? colors.accentFill : colors.outline;
   useAnnouncement(errorMessage);
 
   function applyStep(step: number): void {

@@ -42,7 +42,7 @@ export function getDayStyle(
     case 'dashed':
       return {
         tileStyle: {
-          borderColor: colors.switchTrack,
+          borderColor: colors.outline,
           borderStyle: 'dashed',
           borderWidth: 1,
         },

@@ -29,7 +29,7 @@ export function GoalPreviewCard({
 }: GoalPreviewCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const { isCompact, isLandscape } = useLayout();
+  const { isCompact, isCompactLandscape } = useLayout();
   const { targetFontSize, barbellWidth } = isCompact
     ? COMPACT_METRICS
     : REGULAR_METRICS;
@@ -37,7 +37,7 @@ export function GoalPreviewCard({
   const isBarbellReady = useDeferredValue(true, false);
   const dailyTarget = getDailyTarget(goal);
   return (
-    <HeroCard style={[styles.card, isCompact && isLandscape && styles.row]}>
+    <HeroCard style={[styles.card, isCompactLandscape && styles.row]}>
       <View accessible>
         <AppText
           testID="daily-target"

@@ -1,10 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Reward } from '../../domain/rewards/reward';
 import { useLayout } from '../../hooks/useLayout';
 import { Badge } from '../common/Badge';
+import { ModalScrollView } from '../common/ModalScrollView';
 import { RewardArtwork } from './RewardArtwork';
 import { RewardRays } from './RewardRays';
 import { formatRewardRule } from './rewardText';
@@ -28,7 +29,7 @@ export function CelebratedReward({
     Math.max(MIN_RAYS_SIZE, useLayout().height - RESERVED_HEIGHT),
   );
   return (
-    <ScrollView alwaysBounceVertical={false}>
+    <ModalScrollView>
       <View style={[styles.centered, { height: size }]}>
         <RewardRays />
         <ScaleIn>
@@ -41,7 +42,7 @@ export function CelebratedReward({
       <View style={styles.centered}>
         <Badge icon={Check} label={formatRewardRule(t, reward)} />
       </View>
-    </ScrollView>
+    </ModalScrollView>
   );
 }
 

@@ -36,6 +36,7 @@ export function CelebrationDialog({
         aria-label={`${headline}, ${title}`}
         style={[styles.dialog, { marginBottom: insets.bottom + spacing.lg }]}
       >
+        <EffectPlayer effectId="confetti" />
         <View style={styles.group}>
           <AppText
             variant="label"
@@ -70,7 +71,6 @@ export function CelebrationDialog({
             />
           )}
         </View>
-        <EffectPlayer effectId="confetti" />
       </HeroCard>
     </AppModal>
   );

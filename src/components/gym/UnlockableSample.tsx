@@ -2,6 +2,7 @@ import Pointer from 'lucide-react-native/icons/pointer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn, ReduceMotion } from 'react-native-reanimated';
 import type { Unlockable } from '../../domain/rewards/reward';
 import { useLayout } from '../../hooks/useLayout';
 import { useTheme } from '../../hooks/useTheme';
@@ -14,6 +15,8 @@ import { ScaleIn } from './ScaleIn';
 
 const MAX_BARBELL_WIDTH = 320;
 const MAX_EFFECT_AREA_HEIGHT = 210;
+/** The hint would show through a playing effect, so it appears afterwards. */
+const HINT_FADE_IN = FadeIn.delay(1_000).reduceMotion(ReduceMotion.Never);
 
 export interface UnlockableSampleProps {
   unlockable: Unlockable;
@@ -47,6 +50,16 @@ export function UnlockableSample({
       </View>
     );
   }
+  const hint = (
+    <AppText
+      variant="caption"
+      tone="heroTextSecondary"
+      maxFontScale={1.5}
+      align="center"
+    >
+      {t('gym.tapToPlay')}
+    </AppText>
+  );
   return (
     <AppPressable
       aria-label={t('gym.playPreview')}
@@ -59,20 +72,22 @@ export function UnlockableSample({
       ]}
     >
       {unlockable.kind === 'sound' ? (
-        <ScaleIn key={playCount}>
-          <RepSoundIcon soundId={unlockable.itemId} size={76} />
-        </ScaleIn>
+        <>
+          <ScaleIn key={playCount}>
+            <RepSoundIcon soundId={unlockable.itemId} size={76} />
+          </ScaleIn>
+          {hint}
+        </>
       ) : (
-        <Pointer color={colors.heroTextSecondary} size={28} />
+        <Animated.View
+          key={`${unlockable.id}/${playCount}`}
+          entering={HINT_FADE_IN}
+          style={styles.sample}
+        >
+          <Pointer color={colors.heroTextSecondary} size={28} />
+          {hint}
+        </Animated.View>
       )}
-      <AppText
-        variant="caption"
-        tone="heroTextSecondary"
-        maxFontScale={1.5}
-        align="center"
-      >
-        {t('gym.tapToPlay')}
-      </AppText>
     </AppPressable>
   );
 }

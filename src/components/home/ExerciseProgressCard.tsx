@@ -20,6 +20,8 @@ import { DoneStamp } from '../common/DoneStamp';
 import { IconButton } from '../common/IconButton';
 import { SegmentedBar } from '../common/SegmentedBar';
 
+const DENSE_ICON_SIZE = 36;
+
 interface ExerciseProgressCardProps {
   exercise: NamedExercise;
   goal: Goal;
@@ -45,7 +47,8 @@ export function ExerciseProgressCard({
 }: ExerciseProgressCardProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { isLargeText } = useLayout();
+  const { isLargeText, isNarrow } = useLayout();
+  const isDense = isNarrow && !isLargeText;
   const { formatNumber } = useFormatters();
   const { name, category, mode } = exercise;
   const { currentSet, dailyTarget, isCompleted, plateCount } =
@@ -71,14 +74,24 @@ export function ExerciseProgressCard({
         onLongPress={onOpenMenu}
         style={styles.card}
       >
-        <View style={[styles.row, isLargeText && styles.column]}>
-          <CategoryIcon category={category} size={sizes.control} />
+        <View
+          style={[
+            styles.row,
+            isDense && styles.denseRow,
+            isLargeText && styles.column,
+          ]}
+        >
+          <CategoryIcon
+            category={category}
+            size={isDense ? DENSE_ICON_SIZE : sizes.control}
+          />
           <View style={isLargeText ? styles.columnTexts : styles.rowTexts}>
-            <AppText variant="name" numberOfLines={isLargeText ? undefined : 2}>
+            <AppText variant="name" fontSize={isDense ? 15 : undefined}>
               {name}
             </AppText>
             <AppText
               variant="caption"
+              fontSize={isDense ? 12 : undefined}
               tone={timerText ? 'accent' : 'textSecondary'}
             >
               {statusText}
@@ -89,8 +102,12 @@ export function ExerciseProgressCard({
               <DoneStamp size="small" />
             </View>
           ) : (
-            <View style={styles.count}>
-              <AppText variant="value" isFigure>
+            <View style={isDense ? styles.stackedCount : styles.count}>
+              <AppText
+                variant="value"
+                fontSize={isDense ? 22 : undefined}
+                isFigure
+              >
                 {formatNumber(reps)}
               </AppText>
               <AppText variant="caption" tone="textSecondary">
@@ -127,6 +144,11 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingRight: spacing.xxl,
   },
+  denseRow: {
+    gap: spacing.sm,
+    minHeight: sizes.control,
+    paddingRight: spacing.xl,
+  },
   column: {
     flexDirection: 'column',
     alignItems: 'flex-start',
@@ -134,6 +156,7 @@ const styles = StyleSheet.create({
     paddingRight: 0,
   },
   count: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
+  stackedCount: { alignItems: 'flex-end' },
   rowTexts: { flex: 1 },
   columnTexts: { alignSelf: 'stretch' },
   menuButton: { position: 'absolute', top: spacing.md, right: 0 },

@@ -49,7 +49,7 @@ export function ReorderRow({
 }: ReorderRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { isCompact } = useLayout();
+  const { isNarrow } = useLayout();
   const duration = useReducedMotion() ? 0 : durations.fast;
   const offsetY = useSharedValue(index * rowHeight);
   const offsetStyle = useAnimatedStyle(() => ({
@@ -96,7 +96,7 @@ export function ReorderRow({
             style={styles.handle}
           >
             <GripVertical color={colors.textSecondary} size={20} />
-            {!isCompact && (
+            {!isNarrow && (
               <CategoryIcon category={exercise.category} size={36} />
             )}
           </View>

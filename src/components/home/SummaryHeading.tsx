@@ -20,25 +20,31 @@ export function SummaryHeading({
   caption,
   children,
 }: SummaryHeadingProps): ReactElement {
-  const { isCompact } = useLayout();
+  const { isCompact, isLargeText } = useLayout();
+  const captionText = (
+    <AppText variant="caption" tone="heroTextSecondary" maxFontScale={1.6}>
+      {caption}
+    </AppText>
+  );
   return (
-    <View style={styles.row}>
-      <View style={styles.texts}>
-        <AppText variant="label" tone="heroAccent" maxFontScale={1.3}>
-          {label}
-        </AppText>
-        <AppText
-          variant="value"
-          fontSize={isCompact ? 21 : undefined}
-          maxFontScale={1.25}
-        >
-          {title}
-        </AppText>
-        <AppText variant="caption" tone="heroTextSecondary">
-          {caption}
-        </AppText>
+    <View>
+      <View style={styles.row}>
+        <View style={styles.texts}>
+          <AppText variant="label" tone="heroAccent" maxFontScale={1.3}>
+            {label}
+          </AppText>
+          <AppText
+            variant="value"
+            fontSize={isCompact ? 21 : undefined}
+            maxFontScale={1.25}
+          >
+            {title}
+          </AppText>
+          {!isLargeText && captionText}
+        </View>
+        {children}
       </View>
-      {children}
+      {isLargeText && captionText}
     </View>
   );
 }

@@ -47,7 +47,7 @@ export function PasscodeDots({
     backgroundColor: filledColor,
     borderColor: filledColor,
   };
-  const emptyStyle = { borderColor: colors.switchTrack };
+  const emptyStyle = { borderColor: colors.outline };
   return (
     <Animated.View
       accessible

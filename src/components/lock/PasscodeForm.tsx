@@ -55,11 +55,10 @@ export function PasscodeForm({
   footer,
   onSubmit,
 }: PasscodeFormProps): ReactElement {
-  const { height, isCompact, isLandscape, isLargeText } = useLayout();
+  const { height, isCompact, isCompactLandscape, isLargeText } = useLayout();
   const entry = usePasscodeEntry(onSubmit);
   useAnnouncement(announcement ?? `${title} ${message}`.trim());
   const metrics = height >= TALL_MIN_HEIGHT ? TALL_METRICS : SHORT_METRICS;
-  const isSideBySide = isLandscape && isCompact;
   // Two lines are reserved, so that an error does not move the dots.
   const { lineHeight = 0 } = useTextStyle({
     variant: 'caption',
@@ -69,7 +68,7 @@ export function PasscodeForm({
   const prompt = (
     <ScrollView
       alwaysBounceVertical={false}
-      style={isSideBySide ? styles.sidePrompt : styles.topPrompt}
+      style={isCompactLandscape ? styles.sidePrompt : styles.topPrompt}
       contentContainerStyle={[styles.prompt, { gap: metrics.promptGap }]}
     >
       {!isLargeText && <AppIcon size={metrics.iconSize} />}
@@ -110,7 +109,7 @@ export function PasscodeForm({
     />
   );
 
-  return isSideBySide ? (
+  return isCompactLandscape ? (
     <View style={[styles.form, styles.row]}>
       <View style={styles.pane}>
         {prompt}

@@ -1,14 +1,17 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useLayout } from '../../hooks/useLayout';
 import { useTheme } from '../../hooks/useTheme';
 import { spacing } from '../../theme/spacing';
 import { getTint } from '../../theme/tint';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { IconButton } from '../common/IconButton';
 
 interface StorageErrorBannerProps {
   message: string;
@@ -23,6 +26,7 @@ export function StorageErrorBanner({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { isLargeText, isNarrow } = useLayout();
   useAnnouncement(message);
   return (
     <View
@@ -43,12 +47,20 @@ export function StorageErrorBanner({
         >
           {message}
         </AppText>
-        <Button
-          label={t('common.retry')}
-          size="small"
-          variant="secondary"
-          onPress={onRetry}
-        />
+        {isLargeText || isNarrow ? (
+          <IconButton
+            icon={RotateCw}
+            label={t('common.retry')}
+            onPress={onRetry}
+          />
+        ) : (
+          <Button
+            label={t('common.retry')}
+            size="small"
+            variant="secondary"
+            onPress={onRetry}
+          />
+        )}
       </View>
     </View>
   );

@@ -1,8 +1,7 @@
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ChartBar } from './chartLayout';
-
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 interface AccessibleBarsProps {
   bars: readonly ChartBar[];
@@ -14,6 +13,8 @@ export const AccessibleBars = memo(function AccessibleBarColumns({
   bars,
   onSelect,
 }: AccessibleBarsProps): ReactElement {
+  const { t } = useTranslation();
+  const actions = [{ name: 'activate', label: t('stats.selectBar') }];
   return (
     <View style={styles.row}>
       {bars.map(({ key, title, valueText }) => (
@@ -22,7 +23,7 @@ export const AccessibleBars = memo(function AccessibleBarColumns({
           accessible
           role="img"
           aria-label={`${title}, ${valueText}`}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          accessibilityActions={actions}
           onAccessibilityAction={() => onSelect(key)}
           style={styles.column}
         />

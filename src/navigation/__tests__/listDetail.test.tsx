@@ -7,6 +7,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { Button } from '../../components/common/Button';
+import { TAB_ROLE } from '../../components/common/tabRoles';
 import { renderComponent } from '../../test-utils/renderComponent';
 import {
   PHONE_SIZE,
@@ -153,7 +154,11 @@ it('keeps a detail route that is above another list', () => {
 it('keeps the selection across a tab switch', () => {
   renderList('Home', TABLET_SIZE);
   selectSquats();
-  fireEvent.press(screen.getByRole('tab', { name: 'Stats', selected: false }));
-  fireEvent.press(screen.getByRole('tab', { name: 'Home', selected: false }));
+  fireEvent.press(
+    screen.getByRole(TAB_ROLE, { name: 'Stats', selected: false }),
+  );
+  fireEvent.press(
+    screen.getByRole(TAB_ROLE, { name: 'Home', selected: false }),
+  );
   expect(screen.getByText('Pane: squats')).toBeOnTheScreen();
 });

@@ -1,11 +1,12 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { TAB_ROLE } from '../../components/common/tabRoles';
 import { FROZEN_BACKUP } from '../../storage/__tests__/fixtures/frozenBackup';
 import { advanceTimers } from '../../test-utils/advanceTimers';
 import { pressControl, renderApp } from '../../test-utils/renderApp';
 
 async function openBackupScreen() {
   const services = await renderApp();
-  await pressControl('Settings', 'tab');
+  await pressControl('Settings', TAB_ROLE);
   await pressControl('Backup and export');
   return services;
 }

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { TAB_ROLE } from '../../components/common/tabRoles';
 import { enterText } from '../../test-utils/enterText';
 import { saveGoal } from '../../test-utils/launchStores';
 import { pressControl, renderApp } from '../../test-utils/renderApp';
@@ -28,7 +29,7 @@ describe('list', () => {
   it('ends the search when a tab is selected', async () => {
     await renderCatalog();
     await enterText('Search exercises', 'hiking');
-    await pressControl('Lower body', 'tab');
+    await pressControl('Lower body', TAB_ROLE);
 
     expect(screen.getByLabelText('Search exercises')).toHaveDisplayValue('');
     expect(screen.getByRole('button', { name: /^Squats,/ })).toBeOnTheScreen();
@@ -104,7 +105,7 @@ describe('custom exercise', () => {
     expect(screen.getByText('Minutes per set')).toBeOnTheScreen();
     await pressControl('Back');
 
-    expect(screen.getByRole('tab', { name: 'Lower body' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Lower body' })).toBeSelected();
     expect(
       screen.getByRole('button', { name: 'Wall sit, Custom exercise, Timed' }),
     ).toBeOnTheScreen();

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Keyboard } from 'react-native';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { TEST_PASSCODE } from '../../../dev/testPasscode';
+import { TAB_ROLE } from '../../components/common/tabRoles';
 import { enterPasscode } from '../../test-utils/enterPasscode';
 import { saveGoal } from '../../test-utils/launchStores';
 import {
@@ -18,7 +19,7 @@ import {
   renderApp,
 } from '../../test-utils/renderApp';
 
-const queryHomeTab = () => screen.queryByRole('tab', { name: 'Home' });
+const queryHomeTab = () => screen.queryByRole(TAB_ROLE, { name: 'Home' });
 
 async function renderUnlockedApp() {
   const services = await renderApp({ seedData: turnOnLock });
@@ -95,7 +96,7 @@ describe('after the app was in use', () => {
 
   it('removes an open dialog until the unlock', async () => {
     const services = await renderUnlockedApp();
-    await pressControl('Settings', 'tab');
+    await pressControl('Settings', TAB_ROLE);
     await pressControl('Delete all data');
     await lockApp(services);
     expect(
@@ -144,7 +145,7 @@ describe('after the app was in use', () => {
       });
     const exitApp = jest.spyOn(BackHandler, 'exitApp').mockReturnValue();
     const services = await renderUnlockedApp();
-    await pressControl('Settings', 'tab');
+    await pressControl('Settings', TAB_ROLE);
     await pressControl('Change passcode');
     await lockApp(services);
     // Android calls the latest listener first, until one returns true.
@@ -215,7 +216,7 @@ describe('with a forgotten passcode and no biometrics', () => {
   it('shows a failed Delete all on the Lock screen', async () => {
     services.storage.shouldFailWrites = true;
     await pressControl('Delete all');
-    expect(screen.getByText(/^Your data could not be deleted/)).toBeVisible();
+    expect(screen.getByText(/^Couldn’t delete your data/)).toBeVisible();
     expect(queryHomeTab()).toBeNull();
   });
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { TEST_PASSCODE } from '../../../dev/testPasscode';
+import { TAB_ROLE } from '../../components/common/tabRoles';
 import { matchesPasscodeHash } from '../../domain/passcodeHash';
 import { enterPasscode } from '../../test-utils/enterPasscode';
 import {
@@ -14,7 +15,7 @@ const querySwitch = name => screen.queryByRole('switch', { name });
 
 async function openSetup() {
   const services = await renderApp();
-  await pressControl('Settings', 'tab');
+  await pressControl('Settings', TAB_ROLE);
   await pressControl('App lock', 'switch');
   return services;
 }
@@ -24,7 +25,7 @@ async function openSettingsWithLock(biometryType = 'faceId') {
   services.biometrics.biometryType = biometryType;
   await renderApp({ services, seedData: turnOnLock });
   await enterPasscode(TEST_PASSCODE);
-  await pressControl('Settings', 'tab');
+  await pressControl('Settings', TAB_ROLE);
   return services;
 }
 
@@ -52,7 +53,7 @@ it('allows another attempt after a keychain write failure', async () => {
   const { passcodeStorage } = await openSetup();
   passcodeStorage.shouldFail = true;
   await enterPasscode(TEST_PASSCODE + TEST_PASSCODE);
-  expect(screen.getByText(/^The change could not be saved/)).toBeVisible();
+  expect(screen.getByText(/^Couldn’t save the change/)).toBeVisible();
   passcodeStorage.shouldFail = false;
   await enterPasscode(TEST_PASSCODE + TEST_PASSCODE);
   expect(querySwitch('App lock')).toBeChecked();

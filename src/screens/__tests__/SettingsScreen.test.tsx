@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { TAB_ROLE } from '../../components/common/tabRoles';
 import { pressControl, renderApp } from '../../test-utils/renderApp';
 
 async function openSettings() {
   const services = await renderApp();
-  await pressControl('Settings', 'tab');
+  await pressControl('Settings', TAB_ROLE);
   return services;
 }
 

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
+import { TAB_ROLE } from '../../components/common/tabRoles';
 import { countReps, saveGoal, setClock } from '../../test-utils/launchStores';
 import {
   flushUpdates,
@@ -16,9 +17,14 @@ async function seedThreeDays(app) {
   countReps(app, 'push-ups', 5);
 }
 
+async function seedRun(app) {
+  saveGoal(app, 'running');
+  await app.counterStore.getState().correctTotal('running', '2027-03-01', 8);
+}
+
 async function openStats(options) {
   const services = await renderApp(options);
-  await pressControl('Stats', 'tab');
+  await pressControl('Stats', TAB_ROLE);
   return services;
 }
 
@@ -51,6 +57,37 @@ describe('Stats', () => {
     expect(
       screen.getByLabelText('Best combo, ×25, Great · Monday'),
     ).toBeVisible();
+  });
+
+  it('shows a dash for a best combo of 1', async () => {
+    await openStats({
+      seedData: app => {
+        saveGoal(app, 'push-ups');
+        countReps(app, 'push-ups', 1);
+      },
+    });
+
+    expect(
+      screen.getByLabelText('Best combo, –, None in this period'),
+    ).toBeVisible();
+  });
+
+  it('counts goal days out of the due dates that are not rest days', async () => {
+    await openStats({
+      seedData: async app => {
+        await seedThreeDays(app);
+        app.activityStore.getState().setRestDates(['2027-03-02'], true);
+      },
+    });
+
+    expect(screen.getByLabelText('Goal days, 1 / 2, 1 rest day')).toBeVisible();
+  });
+
+  it('shows a total of timed minutes in minutes', async () => {
+    await openStats({ seedData: seedRun });
+
+    expect(screen.getByLabelText('Total time, 8 min')).toBeVisible();
+    expect(screen.getByLabelText('Monday, Mar 1, 8 min')).toBeVisible();
   });
 
   it('lists a removed exercise in a range without reps', async () => {
@@ -90,14 +127,7 @@ describe('Stats', () => {
 
 describe('Exercise stats', () => {
   it('shows a timed exercise in minutes', async () => {
-    await openStats({
-      seedData: async app => {
-        saveGoal(app, 'running');
-        await app.counterStore
-          .getState()
-          .correctTotal('running', '2027-03-01', 8);
-      },
-    });
+    await openStats({ seedData: seedRun });
     await pressControl(/^Running, 8 min/);
     expect(screen.getByLabelText('Best day, 8 min, Mar 1')).toBeVisible();
   });

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CategoryChips } from '../../components/catalog/CategoryChips';
 import { CustomNameField } from '../../components/catalog/CustomNameField';
+import { BADGE_HEIGHT } from '../../components/common/Badge';
 import { Button } from '../../components/common/Button';
 import { SectionLabel } from '../../components/common/SectionLabel';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
@@ -18,7 +19,7 @@ import {
   type ExerciseMode,
 } from '../../domain/exercise';
 import { useStores } from '../../hooks/useStores';
-import { spacing } from '../../theme/spacing';
+import { sizes, spacing } from '../../theme/spacing';
 import { useCustomName } from './useCustomName';
 import { useNameSheet } from './useNameSheet';
 
@@ -105,7 +106,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.sm,
-    rowGap: spacing.md,
+    // Keeps the touch targets of adjacent rows from overlapping.
+    rowGap: sizes.touchTarget - BADGE_HEIGHT,
     paddingBottom: spacing.xs,
   },
 });

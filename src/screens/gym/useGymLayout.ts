@@ -1,5 +1,6 @@
 import type { MascotCardLayout } from '../../components/gym/MascotCard';
 import { useLayout } from '../../hooks/useLayout';
+import type { GymSection } from './gymSections';
 
 const WIDE_MASCOT_MIN_WIDTH = 560;
 /** The approximate width of `TwoPane`'s first pane with the gutters around it. */
@@ -7,6 +8,8 @@ const FIRST_PANE_WIDTH = 450;
 /** A lower window would have little room for tiles below the tallest preview. */
 const STICKY_PREVIEW_MIN_HEIGHT = 760;
 const MIN_COLUMN_WIDTHS = { phone: 125, tablet: 140, largeText: 170 };
+/** A family's bronze, silver and gold medals share a row. */
+const MEDALS_PER_FAMILY = 3;
 
 interface GymLayout {
   /** The mascot and the preview are beside the grid instead of above it. */
@@ -17,24 +20,24 @@ interface GymLayout {
   columnCount: number;
 }
 
-export function useGymLayout(hasPreview: boolean): GymLayout {
+export function useGymLayout(section: GymSection): GymLayout {
   const { width, height, isTwoPane, isLandscape, isLargeText } = useLayout();
 
   function countColumns(gridWidth: number): number {
-    return isLargeText
-      ? Math.max(2, Math.floor(gridWidth / MIN_COLUMN_WIDTHS.largeText))
-      : Math.max(
-          3,
-          Math.floor(
-            gridWidth / MIN_COLUMN_WIDTHS[isTwoPane ? 'tablet' : 'phone'],
-          ),
-        );
+    if (isLargeText) {
+      return Math.max(2, Math.floor(gridWidth / MIN_COLUMN_WIDTHS.largeText));
+    }
+    const minColumnWidth = MIN_COLUMN_WIDTHS[isTwoPane ? 'tablet' : 'phone'];
+    const columnCount = Math.max(3, Math.floor(gridWidth / minColumnWidth));
+    return section === 'medal'
+      ? Math.round(columnCount / MEDALS_PER_FAMILY) * MEDALS_PER_FAMILY
+      : columnCount;
   }
 
   if (isTwoPane && isLandscape) {
     return {
       isSplit: true,
-      mascotLayout: hasPreview ? 'regular' : 'tall',
+      mascotLayout: section === 'medal' ? 'tall' : 'regular',
       isPreviewSticky: false,
       columnCount: countColumns(width - FIRST_PANE_WIDTH),
     };

@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 import {
   cancelAnimation,
   Easing,
+  ReduceMotion,
   useSharedValue,
   withTiming,
   type SharedValue,
@@ -63,7 +64,12 @@ export function useQuoteScroll(
         scrollOffset.set(
           withTiming(
             endOffset,
-            { duration, easing: Easing.bezier(0.2, 0, 0.8, 1) },
+            {
+              duration,
+              easing: Easing.bezier(0.2, 0, 0.8, 1),
+              // `isEnabled` follows the current setting, and Reanimated the one at launch.
+              reduceMotion: ReduceMotion.Never,
+            },
             isFinished => {
               if (isFinished) {
                 scheduleOnRN(setPosition, nextPosition);

@@ -1,5 +1,5 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Pointer from 'lucide-react-native/icons/pointer';
-import Timer from 'lucide-react-native/icons/timer';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useState, type ReactElement } from 'react';
@@ -50,7 +50,7 @@ export function CountingGroup(): ReactElement {
           onPress={() => setVisibleSheet('countGesture')}
         />
         <ListRow
-          icon={Timer}
+          icon={Hourglass}
           label={t('counter.restTimer')}
           value={formatRestTimerSetting(t, settings.restTimerSeconds)}
           onPress={() => setVisibleSheet('restTimer')}

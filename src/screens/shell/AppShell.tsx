@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ToastInsetProvider } from '../../components/common/ToastInsetProvider';
 import { AppBackground } from '../../components/shell/AppBackground';
 import { ErrorBoundary } from '../../components/shell/ErrorBoundary';
 import { useStores } from '../../hooks/useStores';
@@ -24,10 +25,12 @@ export function AppShell(): ReactElement {
             <StorageStatus />
             {/* A nested provider reports no top inset while a banner is above it. */}
             <SafeAreaProvider>
-              <ForgottenTimerGate>
-                <AppNavigation />
-              </ForgottenTimerGate>
-              <CurrentToast />
+              <ToastInsetProvider>
+                <ForgottenTimerGate>
+                  <AppNavigation />
+                </ForgottenTimerGate>
+                <CurrentToast />
+              </ToastInsetProvider>
             </SafeAreaProvider>
           </LockGate>
         </ErrorBoundary>
