@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -9,23 +9,35 @@ import { ServicesContext } from './hooks/useServices';
 import { StoresContext } from './hooks/useStores';
 import { AppShell } from './screens/shell/AppShell';
 import type { Services } from './services/Services';
-import { createLaunchStore } from './stores/launchStore';
+import { createLaunchStore, type LaunchStore } from './stores/launchStore';
 import { ThemeProvider } from './theme/ThemeProvider';
+
+// Android can unmount the app and mount it again in the same process. The stores
+// last as long as their services, so that this drops no queued write.
+const launchStoresByServices = new WeakMap<Services, LaunchStore>();
+
+function getLaunchStore(services: Services): LaunchStore {
+  const launchStore =
+    launchStoresByServices.get(services) ?? createLaunchStore(services);
+  launchStoresByServices.set(services, launchStore);
+  return launchStore;
+}
 
 interface AppProps {
   services: Services;
 }
 
 export function App({ services }: AppProps): ReactElement {
-  const [launchStore] = useState(() => createLaunchStore(services));
-  const { i18n, stores, launchCount, launchError, launchApp, closeApp } =
-    useStore(launchStore);
+  const { i18n, stores, launchCount, launchError, launchApp } = useStore(
+    getLaunchStore(services),
+  );
   const hasContent = stores !== null || launchError !== null;
 
   useEffect(() => {
-    void launchApp();
-    return () => void closeApp();
-  }, [closeApp, launchApp]);
+    if (launchCount === 0) {
+      void launchApp();
+    }
+  }, [launchApp, launchCount]);
 
   useEffect(() => {
     if (hasContent) {

@@ -40,13 +40,12 @@ export function createLaunchStore(services: Services): LaunchStore {
   );
   const toastStore = createToastStore();
   let cleanups: (() => unknown)[] = [];
-  /** Incremented by each close, which cancels a launch that is in progress. */
-  let generation = 0;
+  /** True during a restart that began unlocked, until the app enters the background. */
+  let wasUnlocked = false;
 
   async function closeApp(): Promise<void> {
     const pendingCleanups = cleanups;
     cleanups = [];
-    generation += 1;
     store.setState({ stores: null });
     // A toast's action would call into the closed stores.
     toastStore.setState({ toasts: [] });
@@ -54,8 +53,7 @@ export function createLaunchStore(services: Services): LaunchStore {
   }
 
   /** Writes nothing until every read has succeeded. */
-  async function openStores(wasUnlocked: boolean): Promise<void> {
-    const launchGeneration = generation;
+  async function openStores(): Promise<void> {
     const { storageName, isNameStored, isFreshInstall } =
       await findActiveStorage(storageInstances);
     const storageStatusStore = createStorageStatusStore();
@@ -79,7 +77,8 @@ export function createLaunchStore(services: Services): LaunchStore {
         activateStorage(storageInstances, storageName),
       ]);
     }
-    if (launchGeneration !== generation || store.getState().stores) {
+    // Two retries can overlap.
+    if (store.getState().stores) {
       return;
     }
 
@@ -113,9 +112,9 @@ export function createLaunchStore(services: Services): LaunchStore {
     void stores.activityStore.getState().loadHistory();
   }
 
-  async function launchApp(wasUnlocked: boolean): Promise<void> {
+  async function launchApp(): Promise<void> {
     try {
-      await openStores(wasUnlocked);
+      await openStores();
     } catch (error) {
       store.setState({
         launchError:
@@ -125,13 +124,18 @@ export function createLaunchStore(services: Services): LaunchStore {
   }
 
   async function restartApp(changeStorage: () => Promise<void>): Promise<void> {
-    const wasUnlocked =
+    wasUnlocked =
       store.getState().stores?.lockStore.getState().status === 'unlocked';
+    const unsubscribe = services.appLifecycle.subscribe(lifecycleState => {
+      wasUnlocked &&= lifecycleState !== 'background';
+    });
     await closeApp();
     try {
       await changeStorage();
     } finally {
-      await launchApp(wasUnlocked);
+      await launchApp();
+      unsubscribe();
+      wasUnlocked = false;
     }
   }
 
@@ -140,7 +144,7 @@ export function createLaunchStore(services: Services): LaunchStore {
     stores: null,
     launchCount: 0,
     launchError: null,
-    launchApp: () => launchApp(false),
+    launchApp,
     closeApp,
   }));
   return store;

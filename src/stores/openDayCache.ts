@@ -54,18 +54,18 @@ export function openDayCache(
     read: () => Promise<Result>,
   ): Promise<Result> {
     for (;;) {
-      try {
-        const result = await read();
-        if (isDisposed) {
-          // Storage is being replaced, so the result would look corrupted. The load is abandoned.
-          return await new Promise<never>(() => undefined);
-        }
-        storageStatusStore.setState({ hasReadError: false });
-        return result;
-      } catch {
-        storageStatusStore.setState({ hasReadError: true });
-        await waitForRetry();
+      const [result] = await Promise.allSettled([read()]);
+      if (isDisposed) {
+        // Storage is being replaced, so the result would look corrupted. The load is abandoned.
+        return new Promise<never>(() => undefined);
       }
+      storageStatusStore.setState({
+        hasReadError: result.status === 'rejected',
+      });
+      if (result.status === 'fulfilled') {
+        return result.value;
+      }
+      await waitForRetry();
     }
   }
 

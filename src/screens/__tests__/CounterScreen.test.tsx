@@ -94,6 +94,15 @@ it('says that reps are not saved while writes fail', async () => {
   expect(screen.getByText(/^Not saved yet/)).toBeOnTheScreen();
 });
 
+it('keeps unsaved reps when Android mounts the app again', async () => {
+  const services = await openCounter({ reps: 3 });
+  services.storage.shouldFailWrites = true;
+  await pressControl('Add 5 reps');
+  screen.unmount();
+  await renderApp({ services });
+  expect(screen.getByLabelText(/^Push-ups, 8 of 20 reps/)).toBeOnTheScreen();
+});
+
 it('counts down the rest after a set', async () => {
   const { clock } = await openCounter({
     reps: 9,

@@ -2,6 +2,8 @@ import {
   createFakeServices,
   relaunchFakeServices,
 } from '../../../dev/fakes/createFakeServices';
+import { TEST_PASSCODE } from '../../../dev/testPasscode';
+import { FROZEN_BACKUP } from '../../storage/__tests__/fixtures/frozenBackup';
 import {
   countReps,
   flushPromises,
@@ -25,6 +27,21 @@ it('removes the passcode of an earlier install on a fresh install', async () => 
   services.passcodeStorage.passcodeHash = 'stale';
   await launchStores(services);
   expect(services.passcodeStorage.passcodeHash).toBeNull();
+});
+
+it('locks when the app enters the background during the restart of a restore', async () => {
+  const app = await launchStores();
+  const { appLifecycle, fileTransfer } = app.services;
+  await app.lockStore.getState().savePasscode(TEST_PASSCODE);
+  fileTransfer.fileToPick = { text: FROZEN_BACKUP };
+  await app.backupStore.getState().pickBackup();
+  app.launchStore.subscribe(() => appLifecycle.setState('background'));
+  await app.backupStore.getState().confirmRestore();
+  await jest.advanceTimersByTimeAsync(0);
+  appLifecycle.setState('active');
+  expect(app.launchStore.getState().stores.lockStore.getState().status).toBe(
+    'locked',
+  );
 });
 
 describe('with 20 reps stored yesterday', () => {
