@@ -120,7 +120,10 @@ function replaceLostChunks(
   }
   const delta =
     dayExercise.reps - events.reduce((sum, event) => sum + event.delta, 0);
-  const lostIndex = parsedChunks.findIndex(chunk => !chunk?.length);
+  // A negative difference goes last, so that the reps it cancels precede it.
+  const chunkLengths = chunks.map(chunk => chunk.length);
+  const lostIndex =
+    delta < 0 ? chunkLengths.lastIndexOf(0) : chunkLengths.indexOf(0);
   chunks[lostIndex === -1 ? chunks.length : lostIndex] =
     delta === 0 ? [] : [{ delta, at: now, hour: 0, source: 'manual' }];
   return chunks;

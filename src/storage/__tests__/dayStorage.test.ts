@@ -130,6 +130,19 @@ it('copies a corrupted raw value', async () => {
   expect(repair.entries['v1/corrupted/repEvents/2027-03-01/a/1/7']).toBe('raw');
 });
 
+it('keeps a total that a lost correction had lowered', async () => {
+  const { entries } = storeEvents([
+    ...createTaps(200),
+    createRepEvent({ delta: -150, source: 'manual' }),
+  ]);
+  const { dayLog } = await readEntries({
+    ...entries,
+    [getChunkKey(0)]: 'raw',
+    [getChunkKey(2)]: 'raw',
+  });
+  expect(dayLog.summary[0].reps).toBe(50);
+});
+
 it('keeps the best combo when a chunk is lost', async () => {
   const { dayLog } = await readEntries({
     ...intactEntries,
