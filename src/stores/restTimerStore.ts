@@ -72,13 +72,18 @@ export function createRestTimerStore({
     }),
   );
 
+  let resultAtTimerStart = counterStore.getState().lastResult;
   // A timed set's rest starts when its timer stops, so that no rest is credited as exercise.
   subscribeToValue(
     timerStore,
     state => findRunningSession(state.sessions) !== undefined,
     isRunning => {
       const { lastResult } = counterStore.getState();
-      const hasTimerEnded = !isRunning && lastResult?.source === 'timer';
+      const hasTimerEnded =
+        !isRunning &&
+        lastResult !== resultAtTimerStart &&
+        lastResult?.source === 'timer';
+      resultAtTimerStart = lastResult;
       store.setState({
         restInterval: hasTimerEnded
           ? getRestAfter({ ...lastResult, at: clockStore.getState().now })

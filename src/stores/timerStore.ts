@@ -27,7 +27,7 @@ export interface ForgottenTimer {
 interface TimerState {
   /** At most one is running. */
   sessions: readonly TimerSession[];
-  /** While it is set, nothing is credited. */
+  /** It follows the clock until it is answered. Meanwhile nothing is credited. */
   forgottenTimer: ForgottenTimer | null;
   /** Starts or resumes, and pauses any other timer. */
   startTimer: (exerciseId: string) => Promise<void>;
@@ -122,6 +122,7 @@ export function createTimerStore(
         });
         return;
       }
+      store.setState({ forgottenTimer: null });
       await creditMinutesUntil(now);
       if (changeSessions) {
         saveSessions(changeSessions(now));
@@ -174,17 +175,15 @@ export function createTimerStore(
 
   function handleTick({ now }: { now: number }): void {
     const session = getRunningSession();
-    if (
-      !session ||
-      pendingOperationCount > 0 ||
-      store.getState().forgottenTimer
-    ) {
+    if (!session || pendingOperationCount > 0) {
       return;
     }
+    const questionedMinutes =
+      store.getState().forgottenTimer?.uncreditedMinutes ?? 0;
     const rebasedSession = rebaseSession(session, now);
     if (rebasedSession !== session) {
       saveSessions([...listOtherSessions(session.exerciseId), rebasedSession]);
-    } else if (countUncreditedMinutes(session, now) > 0) {
+    } else if (countUncreditedMinutes(session, now) !== questionedMinutes) {
       void updateTimer();
     }
   }

@@ -45,6 +45,14 @@ describe('after a timed set', () => {
     expect(app.restTimerStore.getState().restInterval).toBeNull();
   });
 
+  it('does not start again when another timer is paused', async () => {
+    const { pauseTimer, startTimer } = app.timerStore.getState();
+    await pauseTimer();
+    await startTimer('running');
+    await pauseTimer();
+    expect(app.restTimerStore.getState().restInterval).toBeNull();
+  });
+
   it('starts on a pause', async () => {
     await app.timerStore.getState().pauseTimer();
     expect(app.restTimerStore.getState().restInterval.endsAt).toBe(

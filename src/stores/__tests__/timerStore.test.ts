@@ -139,6 +139,18 @@ describe('with 181 uncredited minutes', () => {
     expect(getDayReps(app, 'running')).toBe(0);
   });
 
+  it('credits no more than the answer, however late it comes', async () => {
+    await advanceClock(app, 170 * 60_000);
+    await app.resolveForgottenTimer(181);
+    await advanceClock(app, 60_000);
+    expect(getDayReps(app, 'running')).toBe(181);
+  });
+
+  it('withdraws the question when the clock is corrected', async () => {
+    await advanceClock(app, -179 * 60_000);
+    expect(app.timerStore.getState().forgottenTimer).toBeNull();
+  });
+
   it('keeps running when all are kept', async () => {
     await app.resolveForgottenTimer(181);
     await advanceClock(app, 60_000);
