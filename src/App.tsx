@@ -1,5 +1,4 @@
 import { useEffect, type ReactElement } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -7,6 +6,7 @@ import { AppBackground } from './components/shell/AppBackground';
 import { AppError } from './components/shell/AppError';
 import { ServicesContext } from './hooks/useServices';
 import { StoresContext } from './hooks/useStores';
+import { TranslationProvider } from './i18n/TranslationProvider';
 import { AppShell } from './screens/shell/AppShell';
 import type { Services } from './services/Services';
 import { createLaunchStore, type LaunchStore } from './stores/launchStore';
@@ -49,7 +49,7 @@ export function App({ services }: AppProps): ReactElement {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <ServicesContext value={services}>
-          <I18nextProvider i18n={i18n}>
+          <TranslationProvider i18n={i18n}>
             {stores ? (
               <StoresContext key={launchCount} value={stores}>
                 <AppShell />
@@ -66,7 +66,7 @@ export function App({ services }: AppProps): ReactElement {
                 </AppBackground>
               </ThemeProvider>
             )}
-          </I18nextProvider>
+          </TranslationProvider>
         </ServicesContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
-import { findBestLanguage, type Language } from '../domain/language';
+import { useContext } from 'react';
+import type { Language } from '../domain/language';
+import { LanguageContext } from '../i18n/TranslationProvider';
 
 /** The language in which the app is currently displayed. */
 export function useLanguage(): Language {
-  const { i18n } = useTranslation();
-  return findBestLanguage([i18n.language]);
+  return useContext(LanguageContext);
 }

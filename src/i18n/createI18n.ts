@@ -26,7 +26,7 @@ const numberFormatter: FormatterModule = {
       : value,
 };
 
-/** The instance is ready on return. Pass it to `I18nextProvider`. */
+/** The instance is ready on return. Pass it to `TranslationProvider`. */
 export function createI18n(language: Language): i18n {
   const instance = createInstance().use(numberFormatter);
   void instance.init({

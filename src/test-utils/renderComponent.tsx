@@ -1,6 +1,5 @@
 import { render, type RenderResult } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import {
@@ -10,6 +9,7 @@ import {
 import type { Language } from '../domain/language';
 import { ServicesContext } from '../hooks/useServices';
 import { createI18n } from '../i18n/createI18n';
+import { TranslationProvider } from '../i18n/TranslationProvider';
 import { ThemeProvider, type ThemePreference } from '../theme/ThemeProvider';
 
 interface RenderComponentOptions {
@@ -34,9 +34,9 @@ export function renderComponent(
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <ServicesContext value={services}>
-            <I18nextProvider i18n={i18n}>
+            <TranslationProvider i18n={i18n}>
               <ThemeProvider preference={theme}>{children}</ThemeProvider>
-            </I18nextProvider>
+            </TranslationProvider>
           </ServicesContext>
         </SafeAreaProvider>
       </GestureHandlerRootView>
