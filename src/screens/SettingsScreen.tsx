@@ -1,6 +1,6 @@
 import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../components/common/ListGroup';
 import { ListRow } from '../components/common/ListRow';
@@ -19,34 +19,38 @@ export function SettingsScreen({
   navigation,
 }: TabScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
+  // The header renders first, and the rows follow in a time-sliced render.
+  const isContentMounted = useDeferredValue(true, false);
   return (
     <Screen hasReadableWidth>
       <TabHeader
         eyebrow={t('common.appName')}
         title={t('navigation.settings')}
       />
-      <ScrollContent>
-        <ReminderGroup />
-        <CountingGroup />
-        <AppearanceGroup />
-        <ListGroup label={t('navigation.privacy')}>
-          <LockSettingsRows />
-          <ListRow
-            icon={ShieldCheck}
-            label={t('settings.privacy.row')}
-            onPress={() => navigation.navigate('Privacy')}
-          />
-        </ListGroup>
-        <ListGroup label={t('settings.groups.data')}>
-          <ListRow
-            icon={DatabaseBackup}
-            label={t('settings.backup')}
-            onPress={() => navigation.navigate('Backup')}
-          />
-          <DeleteAllRow />
-        </ListGroup>
-        <AboutGroup onOpenLicenses={() => navigation.navigate('Licenses')} />
-      </ScrollContent>
+      {isContentMounted && (
+        <ScrollContent>
+          <ReminderGroup />
+          <CountingGroup />
+          <AppearanceGroup />
+          <ListGroup label={t('navigation.privacy')}>
+            <LockSettingsRows />
+            <ListRow
+              icon={ShieldCheck}
+              label={t('settings.privacy.row')}
+              onPress={() => navigation.navigate('Privacy')}
+            />
+          </ListGroup>
+          <ListGroup label={t('settings.groups.data')}>
+            <ListRow
+              icon={DatabaseBackup}
+              label={t('settings.backup')}
+              onPress={() => navigation.navigate('Backup')}
+            />
+            <DeleteAllRow />
+          </ListGroup>
+          <AboutGroup onOpenLicenses={() => navigation.navigate('Licenses')} />
+        </ScrollContent>
+      )}
     </Screen>
   );
 }

@@ -63,9 +63,13 @@ export function AppModal({
   const registerModal = useContext(RegisterModalContext);
   const isSliding = !useReducedMotion() && position === 'bottom';
   const [visibleChildren, setVisibleChildren] = useState(children);
+  const [hasOpened, setHasOpened] = useState(isVisible);
   const [hideCount, setHideCount] = useState(0);
   const handleDismissed = useEffectEvent(() => onClosed?.());
 
+  if (isVisible && !hasOpened) {
+    setHasOpened(true);
+  }
   if (isVisible && children !== visibleChildren) {
     setVisibleChildren(children);
   }
@@ -86,7 +90,7 @@ export function AppModal({
     return () => clearTimeout(timeoutId);
   }, [hideCount]);
 
-  if (isHidden) {
+  if (isHidden || !hasOpened) {
     return null;
   }
 

@@ -1,4 +1,5 @@
 import {
+  useDeferredValue,
   useImperativeHandle,
   useRef,
   useState,
@@ -48,6 +49,8 @@ export function CounterCard({
     height: windowSize.height * ESTIMATED_HEIGHT_RATIO,
   });
   const effectLayerRef = useRef<TouchEffectHandle>(null);
+  // The particles are invisible until a rep, so they mount in a time-sliced render.
+  const isEffectLayerMounted = useDeferredValue(true, false);
 
   useImperativeHandle(ref, () => ({
     playEffect: (point = { x: size.width / 2, y: size.height / 2 }) =>
@@ -69,10 +72,12 @@ export function CounterCard({
       {touchInput ? (
         <>
           <CountGestureArea {...touchInput}>{display}</CountGestureArea>
-          <TouchEffectLayer
-            ref={effectLayerRef}
-            effectId={touchInput.effectId}
-          />
+          {isEffectLayerMounted && (
+            <TouchEffectLayer
+              ref={effectLayerRef}
+              effectId={touchInput.effectId}
+            />
+          )}
         </>
       ) : (
         <View testID="counter-card" style={styles.content}>
