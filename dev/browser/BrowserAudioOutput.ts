@@ -1,5 +1,6 @@
 import type { SoundName } from '../../src/services/SoundPlayer';
 import type { AudioOutput } from '../fakes/FakeSoundPlayer';
+import { waitForDelay } from '../fakes/waitForDelay';
 
 /** Plays the app's WAV files through Web Audio. */
 export class BrowserAudioOutput implements AudioOutput {
@@ -10,6 +11,8 @@ export class BrowserAudioOutput implements AudioOutput {
     if (this.buffers.has(soundName)) {
       return;
     }
+    // A phone loads sounds off the JavaScript thread, so `fetch` runs outside the caller's task.
+    await waitForDelay(0);
     const response = await fetch(
       new URL(`../../assets/sounds/${soundName}.wav`, import.meta.url),
     );
