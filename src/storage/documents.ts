@@ -21,6 +21,7 @@ import {
 import { WIDGET_STATES } from '../domain/widgetSnapshot';
 import { getDocumentKey, getReplicaKey, type StorageEntries } from './keys';
 import {
+  checkInsSchema,
   countSchema,
   exerciseIdSchema,
   localDateSchema,
@@ -53,9 +54,7 @@ export const documentsSchema = z.object({
       createdAt: timestampSchema,
     }),
   ),
-  checkIns: z.array(
-    z.object({ localDate: localDateSchema, at: timestampSchema }),
-  ),
+  checkIns: checkInsSchema,
   restDays: z.array(localDateSchema),
   rewards: z.array(
     z.object({

@@ -16,13 +16,15 @@ const DELTA_BY_SOURCE = new Map<unknown, number>([
   ['timer', 1],
 ]);
 
-export const localDateSchema = z.custom<LocalDate>(
-  value => isLocalDate(value) && value >= MIN_LOCAL_DATE,
-);
+export const localDateSchema = z.custom<LocalDate>(isStorableDate);
 export const exerciseIdSchema = z.string().regex(/^[A-Za-z0-9-]{1,64}$/);
 export const timestampSchema = z.int().min(0).max(MAX_TIMESTAMP);
 export const countSchema = z.int().min(0);
 const hourSchema = z.int().min(0).max(MAX_HOUR);
+
+function isStorableDate(value: unknown): boolean {
+  return isLocalDate(value) && value >= MIN_LOCAL_DATE;
+}
 
 function isIntegerInRange(value: unknown, min: number, max: number): boolean {
   return (
@@ -43,6 +45,20 @@ const repEventSchema = z.custom<RepEvent>(value => {
     (source === 'manual' ? delta !== 0 : delta === DELTA_BY_SOURCE.get(source))
   );
 });
+
+/** A predicate too: each launch validates every check-in. The transform drops unknown keys. */
+export const checkInsSchema = z
+  .array(
+    z.custom<{ localDate: LocalDate; at: number }>(value => {
+      const { localDate, at } = (value ?? {}) as Record<string, unknown>;
+      return (
+        isStorableDate(localDate) && isIntegerInRange(at, 0, MAX_TIMESTAMP)
+      );
+    }),
+  )
+  .transform(checkIns =>
+    checkIns.map(({ localDate, at }) => ({ localDate, at })),
+  );
 
 /** A chunk is empty only where a repair found no difference to record. */
 export const eventChunkSchema: z.ZodType<RepEvent[]> = z
