@@ -8,7 +8,8 @@ import { Sheet } from './Sheet';
 export interface MenuItem {
   label: string;
   icon?: LucideIcon;
-  description?: string;
+  /** The current setting, shown after the label. */
+  value?: string;
   isDestructive?: boolean;
   isDisabled?: boolean;
   /** Runs after the sheet has closed, so it may open another sheet or dialog. */

@@ -29,13 +29,13 @@ export function CounterMenu({ exercise }: CounterMenuProps): ReactElement {
 
   const countGestureItem: MenuItem = {
     label: t('counter.countWith'),
-    description: t(`counter.gestures.${countGesture}.name`),
+    value: t(`counter.gestures.${countGesture}.name`),
     icon: Pointer,
     onPress: () => setOpenSheet('countGesture'),
   };
   const restTimerItem: MenuItem = {
     label: t('counter.restTimer'),
-    description: formatRestTimerSetting(t, restTimerSeconds),
+    value: formatRestTimerSetting(t, restTimerSeconds),
     icon: Hourglass,
     onPress: () => setOpenSheet('restTimer'),
   };
