@@ -21,6 +21,9 @@ import { PlateOutlines } from './PlateOutlines';
 import { calculatePlateDelay, calculateStaggerDuration } from './plateStagger';
 import { SlidingPair } from './SlidingPair';
 
+/** A barbell that mounts with more plates draws them in a time-sliced render. */
+const MAX_IMMEDIATE_PLATE_COUNT = 3;
+
 interface BarbellProps {
   plateThemeId: PlateThemeId;
   /** The number of plate positions, from 1 to 20. */
@@ -45,13 +48,19 @@ function BarbellView({
     setTransition({ fromCount: transition.toCount, toCount });
   }
   const { fromCount } = transition;
+  const arePlatesMounted = useDeferredValue(
+    true,
+    toCount <= MAX_IMMEDIATE_PLATE_COUNT,
+  );
 
   const positions = useMemo(
     () => calculatePlatePositions(setCount),
     [setCount],
   );
   // A removed plate stays mounted until the next change, so that it can slide off.
-  const mountedPositions = positions.slice(0, Math.max(fromCount, toCount));
+  const mountedPositions = arePlatesMounted
+    ? positions.slice(0, Math.max(fromCount, toCount))
+    : [];
   const scale = width / BARBELL_WIDTH;
   const height = BARBELL_HEIGHT * scale;
 

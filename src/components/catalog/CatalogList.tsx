@@ -79,7 +79,6 @@ export const CatalogList = memo(CatalogListView);
 
 const styles = StyleSheet.create({
   content: {
-    gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
   },
 });

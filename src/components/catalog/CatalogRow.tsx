@@ -55,7 +55,7 @@ function CatalogRowView({
       aria-selected={isSelected}
       isSelected={isSelected}
       onPress={() => onOpen(entry.id)}
-      style={!isStacked && styles.card}
+      style={[styles.spacing, !isStacked && styles.card]}
     >
       <View style={styles.row}>
         <CatalogThumbnail exercise={entry} />
@@ -75,6 +75,8 @@ function CatalogRowView({
 export const CatalogRow = memo(CatalogRowView);
 
 const styles = StyleSheet.create({
+  // The list estimates offsets from its cells' heights, which would not include a `gap`.
+  spacing: { marginTop: spacing.sm },
   card: {
     paddingVertical: spacing.sm,
     paddingLeft: spacing.sm,

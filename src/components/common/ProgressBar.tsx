@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -22,7 +22,7 @@ export interface ProgressBarProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function ProgressBar({
+function ProgressBarView({
   fraction,
   label,
   color,
@@ -55,6 +55,9 @@ export function ProgressBar({
     </View>
   );
 }
+
+/** Memoized, so that a rep renders one segment of a `SegmentedBar`. */
+export const ProgressBar = memo(ProgressBarView);
 
 const styles = StyleSheet.create({
   track: { borderRadius: radii.pill, overflow: 'hidden' },

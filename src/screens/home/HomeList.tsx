@@ -61,6 +61,9 @@ export function HomeList({
         sections={sections}
         keyExtractor={goal => goal.exerciseId}
         stickySectionHeadersEnabled={false}
+        // Small batches keep each render short, because a card has an animated bar per set.
+        maxToRenderPerBatch={3}
+        windowSize={5}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <>
