@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Barbell } from '../components/barbell/Barbell';
 import { EmptyDetailPane } from '../components/common/EmptyDetailPane';
@@ -25,7 +25,8 @@ export function HomeScreen({
   const { isTwoPane } = useLayout();
   const goals = useActiveGoals();
   const { selectedExerciseId, openDetail } = useListSelection();
-  const selectedGoal = useActiveGoal(selectedExerciseId);
+  // The list marks the selection first, and its Counter follows in a time-sliced render.
+  const selectedGoal = useActiveGoal(useDeferredValue(selectedExerciseId));
   const plateThemeId = useStoreValue(
     useStores().settingsStore,
     state => state.settings.plateThemeId,
