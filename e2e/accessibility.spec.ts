@@ -20,6 +20,10 @@ async function selectMenuItem(page: Page, name: string): Promise<void> {
 /** Each function starts on Home, and resolves when its screen has rendered. */
 const SCREEN_OPENERS = {
   Home: page => page.getByLabel('Streak: 12 days').waitFor(),
+  'the Home menu': async page => {
+    await getButton(page, 'Options for Push-ups').tap();
+    await getButton(page, 'Edit goal').waitFor();
+  },
   Counter: async page => {
     await getHomeCard(page, 'Push-ups').tap();
     await getCounterCard(page).waitFor();

@@ -108,7 +108,10 @@ export function AppModal({
       animationOutTiming={durations.sheet}
       backdropTransitionInTiming={durations.sheet}
       backdropTransitionOutTiming={durations.sheet}
-      backdropColor={colors.scrim}
+      // The library's own backdrop is an unlabelled control for screen readers.
+      customBackdrop={
+        <View style={[styles.fill, { backgroundColor: colors.scrim }]} />
+      }
       backdropOpacity={1}
       deviceWidth={width}
       deviceHeight={height}

@@ -5,11 +5,10 @@ import {
   type Ref,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { CategoryChips } from '../../components/catalog/CategoryChips';
 import { CustomNameField } from '../../components/catalog/CustomNameField';
-import { BADGE_HEIGHT } from '../../components/common/Badge';
 import { Button } from '../../components/common/Button';
+import { ChipRadioGroup } from '../../components/common/ChipRadioGroup';
 import { SectionLabel } from '../../components/common/SectionLabel';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { Sheet } from '../../components/common/Sheet';
@@ -19,7 +18,6 @@ import {
   type ExerciseMode,
 } from '../../domain/exercise';
 import { useStores } from '../../hooks/useStores';
-import { sizes, spacing } from '../../theme/spacing';
 import { useCustomName } from './useCustomName';
 import { useNameSheet } from './useNameSheet';
 
@@ -77,17 +75,13 @@ export function CustomExerciseSheet({
     >
       <CustomNameField {...fieldProps} onOpenDuplicate={closeSheet} />
       <SectionLabel label={t('catalog.custom.category')} />
-      <View
-        role="radiogroup"
-        aria-label={t('catalog.custom.category')}
-        style={styles.categories}
-      >
+      <ChipRadioGroup label={t('catalog.custom.category')}>
         <CategoryChips
           chipRole="radio"
           selectedCategory={category}
           onSelect={setCategory}
         />
-      </View>
+      </ChipRadioGroup>
       <SegmentedControl
         label={t('catalog.custom.mode')}
         options={EXERCISE_MODES.map(value => ({
@@ -100,14 +94,3 @@ export function CustomExerciseSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  categories: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    // Keeps the touch targets of adjacent rows from overlapping.
-    rowGap: sizes.touchTarget - BADGE_HEIGHT,
-    paddingBottom: spacing.xs,
-  },
-});

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/common/Chip';
+import { ChipRadioGroup } from '../../components/common/ChipRadioGroup';
 import { WEEKDAYS, type Weekday } from '../../domain/localDate';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useServices';
 import { formatWeekdayList } from '../../i18n/formatWeekdayList';
-import { spacing } from '../../theme/spacing';
 import { useActiveGoals } from '../home/useActiveGoals';
 
 interface ScheduleShortcutsProps {
@@ -18,6 +18,7 @@ export function ScheduleShortcuts({
   scheduledWeekdays,
   onChange,
 }: ScheduleShortcutsProps): ReactElement | null {
+  const { t } = useTranslation();
   const formatters = useFormatters();
   const firstWeekday = useServices().deviceLocale.getFirstWeekday();
   const formatSchedule = (weekdays: readonly Weekday[]): string =>
@@ -34,7 +35,7 @@ export function ScheduleShortcuts({
     return null;
   }
   return (
-    <View style={styles.chips}>
+    <ChipRadioGroup label={t('goal.trainingDays.label')}>
       {Array.from(schedulesByLabel, ([label, weekdays]) => (
         <Chip
           key={label}
@@ -44,15 +45,6 @@ export function ScheduleShortcuts({
           onPress={() => onChange(weekdays)}
         />
       ))}
-    </View>
+    </ChipRadioGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: spacing.sm,
-  },
-});
