@@ -25,7 +25,7 @@ export function GoalEditScreen({
 }: RootScreenProps<'GoalEdit'>): ReactElement {
   const { exerciseId } = route.params;
   const { t } = useTranslation();
-  const { isCompact, isLargeText, isTwoPane } = useLayout();
+  const { isCompact, isLargeText, isNarrow, isTwoPane } = useLayout();
   const { exerciseStore } = useStores();
   const resolveExercise = useExerciseResolver();
   const removeExercise = useRemoveExercise();
@@ -87,7 +87,9 @@ export function GoalEditScreen({
         actions={
           <>
             {exercise.isCustom && <RenameButton exercise={exercise} />}
-            <CategoryIcon category={exercise.category} size={sizes.control} />
+            {!(exercise.isCustom && isNarrow) && (
+              <CategoryIcon category={exercise.category} size={sizes.control} />
+            )}
           </>
         }
       />

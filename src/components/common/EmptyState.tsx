@@ -90,8 +90,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.counterCard,
   },
   compact: { padding: spacing.md },
-  row: { flexDirection: 'row' },
+  row: {
+    flexDirection: 'row',
+    gap: spacing.xxl,
+    paddingHorizontal: spacing.xl,
+  },
   column: { flexShrink: 1, gap: spacing.sm, width: '100%', maxWidth: 360 },
   action: { marginTop: spacing.xl, marginBottom: 6 },
-  compactAction: { marginTop: spacing.xs },
+  compactAction: { marginTop: spacing.sm },
 });

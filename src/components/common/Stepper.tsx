@@ -101,6 +101,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
+    paddingRight: spacing.xs,
   },
   controls: {
     flexDirection: 'row',

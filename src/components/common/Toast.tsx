@@ -9,10 +9,11 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLayout } from '../../hooks/useLayout';
-import { useTheme } from '../../hooks/useTheme';
 import { durations } from '../../theme/motion';
 import { radii } from '../../theme/radii';
 import { sizes, spacing } from '../../theme/spacing';
+import { ThemeContext } from '../../theme/ThemeProvider';
+import { darkTheme } from '../../theme/themes';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { ToastInsetContext } from './ToastInsetProvider';
@@ -35,7 +36,6 @@ export function Toast({
   action,
   onDismiss,
 }: ToastProps): ReactElement {
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const bottomInset = useContext(ToastInsetContext);
   const { isCompactLandscape, isLargeText, isTwoPane } = useLayout();
@@ -66,35 +66,29 @@ export function Toast({
       <Animated.View
         pointerEvents="box-none"
         entering={FadeIn.duration(durations.fast)}
-        style={[
-          styles.toast,
-          !isStacked && styles.row,
-          {
-            backgroundColor: colors.raised,
-            borderColor: colors.outline,
-            boxShadow: `0 6px 20px ${colors.shadow}`,
-          },
-        ]}
+        style={[styles.toast, !isStacked && styles.row]}
       >
-        <View style={[styles.message, !isStacked && styles.rowMessage]}>
-          <AppText
-            role="alert"
-            variant="caption"
-            fontSize={14}
-            maxFontScale={1.5}
-          >
-            {message}
-          </AppText>
-        </View>
-        {action && (
-          <Button
-            label={action.label}
-            variant="text"
-            size="medium"
-            onPress={handleActionPress}
-            style={isStacked ? styles.stackedAction : styles.rowAction}
-          />
-        )}
+        <ThemeContext value={darkTheme}>
+          <View style={[styles.message, !isStacked && styles.rowMessage]}>
+            <AppText
+              role="alert"
+              variant="caption"
+              fontSize={14}
+              maxFontScale={1.5}
+            >
+              {message}
+            </AppText>
+          </View>
+          {action && (
+            <Button
+              label={action.label}
+              variant="text"
+              size="medium"
+              onPress={handleActionPress}
+              style={isStacked ? styles.stackedAction : styles.rowAction}
+            />
+          )}
+        </ThemeContext>
       </Animated.View>
     </View>
   );
@@ -116,6 +110,10 @@ const styles = StyleSheet.create({
     minHeight: 56,
     borderRadius: radii.button,
     borderWidth: 1,
+    // Dark in both themes, so that it stands out from light cards.
+    borderColor: darkTheme.colors.heroBorder,
+    backgroundColor: darkTheme.colors.raised,
+    boxShadow: `0 6px 20px ${darkTheme.colors.shadow}`,
   },
   row: { flexDirection: 'row', alignItems: 'center' },
   message: {

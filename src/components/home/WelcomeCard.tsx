@@ -15,7 +15,7 @@ interface WelcomeCardProps {
 
 export function WelcomeCard({ onAddExercise }: WelcomeCardProps): ReactElement {
   const { t } = useTranslation();
-  const mascotSize = useLayout().isCompact ? 180 : 280;
+  const mascotSize = useLayout().isCompact ? 160 : 280;
   return (
     <EmptyState
       isHero
