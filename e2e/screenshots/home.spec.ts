@@ -1,4 +1,5 @@
 import { BUILT_IN_EXERCISES } from '../../src/data/catalog/builtInExercises';
+import { DAY_MS } from '../../src/domain/localDate';
 import { advanceClock } from '../support/app';
 import { buildTodayEntries } from './support/histories';
 import { test } from './support/test';
@@ -32,6 +33,11 @@ test('Home in progress', async ({ app, page, screenshots }) => {
   await app.tapButton('common.save');
   await app.getControl('button', 'home.restDays').scrollIntoViewIfNeeded();
   await screenshots.captureScreen('home-not-scheduled');
+
+  await app.openCardMenu('running');
+  await app.tapButton('home.menu.editGoal');
+  await page.getByRole('radio').tap();
+  await screenshots.captureScreen('goal-timed-schedule');
 });
 
 test('Home on a rest day', async ({ app, page, screenshots }) => {
@@ -49,6 +55,13 @@ test('Home on a rest day', async ({ app, page, screenshots }) => {
   await screenshots.captureScreen('rest-days-toast');
   await app.getControl('button', 'common.undo').waitFor({ state: 'hidden' });
   await screenshots.capturePages('home-rest-day', 1);
+});
+
+test('Home after missed days', async ({ app, page, screenshots }) => {
+  await app.launchApp({ scenario: 'sample' });
+  await advanceClock(page, 2 * DAY_MS);
+  await app.waitForText('home.missedDays.title');
+  await screenshots.capturePages('home-missed-days', 2);
 });
 
 test('first day with every goal done', async ({ app, screenshots }) => {
