@@ -46,7 +46,7 @@ export function ForgottenTimerSheet({
         </>
       }
     >
-      <AppText tone="textSecondary">
+      <AppText maxFontScale={1.4} tone="textSecondary">
         {t('timer.forgotten.message', {
           name: exerciseName,
           duration,
@@ -59,7 +59,7 @@ export function ForgottenTimerSheet({
         max={uncreditedMinutes}
         onChange={setMinuteCount}
       />
-      <AppText variant="caption" tone="textSecondary">
+      <AppText maxFontScale={1.4} variant="caption" tone="textSecondary">
         {t(
           minuteCount < uncreditedMinutes
             ? 'timer.forgotten.willStop'
