@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme/spacing';
 import { AppText } from './AppText';
 import { HeaderActions } from './HeaderActions';
@@ -17,13 +18,23 @@ export function TabHeader({
   title,
   actions,
 }: TabHeaderProps): ReactElement {
+  const { isNarrow } = useLayout();
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <AppText variant="label" tone="accent" maxFontScale={1.3}>
+        <AppText
+          variant="label"
+          tone="accent"
+          maxFontScale={1.3}
+          style={isNarrow && styles.narrowEyebrow}
+        >
           {eyebrow}
         </AppText>
-        <AppText variant="title" role="heading">
+        <AppText
+          variant="title"
+          role="heading"
+          fontSize={isNarrow ? 23 : undefined}
+        >
           {title}
         </AppText>
       </View>
@@ -42,4 +53,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   titles: { flexShrink: 1 },
+  narrowEyebrow: { letterSpacing: 0.5 },
 });

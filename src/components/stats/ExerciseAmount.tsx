@@ -69,7 +69,12 @@ export function ExerciseAmount({
             style={styles.figure}
           >
             {formatNumber(reps)}
-            <AppText variant="caption" tone="textSecondary" maxFontScale={1.5}>
+            <AppText
+              variant="caption"
+              tone="textSecondary"
+              maxFontScale={1.5}
+              isFigure
+            >
               {formatSuffix()}
             </AppText>
           </AppText>

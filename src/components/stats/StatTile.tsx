@@ -39,7 +39,7 @@ export function StatTile({
       </AppText>
       <AppText variant="value" tone={tone} isFigure={isFigure}>
         {value}
-        <AppText variant="caption" tone="textSecondary">
+        <AppText variant="caption" tone="textSecondary" isFigure>
           {suffixText}
         </AppText>
       </AppText>

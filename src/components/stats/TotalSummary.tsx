@@ -30,7 +30,7 @@ export function TotalSummary({ stats }: TotalSummaryProps): ReactElement {
         </AppText>
         <AppText variant="display" isFigure>
           {formatNumber(totalReps)}
-          <AppText weight="medium" tone="textSecondary">
+          <AppText weight="medium" tone="textSecondary" isFigure>
             {unit}
           </AppText>
         </AppText>
