@@ -3,16 +3,8 @@ import { HOUR_MS } from '../../src/domain/localTime';
 import { advanceClock, setLifecycleState } from '../support/app';
 import { expectCount, getCounterCard } from '../support/counter';
 import { doubleTap } from '../support/touch';
-import type { AppDriver } from './support/AppDriver';
 import { buildTodayEntries } from './support/histories';
 import { test } from './support/test';
-
-/** The Counter ignores single touches until the clock has moved past its opening. */
-async function openCounter(app: AppDriver, exerciseId: string): Promise<void> {
-  await app.openExercise(exerciseId);
-  await getCounterCard(app.page).waitFor();
-  await advanceClock(app.page, 5_000);
-}
 
 function countReps(page: Page, repCount: number): Promise<void> {
   return doubleTap(getCounterCard(page), repCount);
@@ -20,7 +12,7 @@ function countReps(page: Page, repCount: number): Promise<void> {
 
 test('Counter with combos', async ({ app, page, screenshots }) => {
   await app.launchApp({ scenario: 'sample' });
-  await openCounter(app, 'crunches');
+  await app.openCounter('crunches');
   await screenshots.captureScreen('counter-zero');
   let count = 0;
   for (const [name, combo] of [
@@ -40,7 +32,7 @@ test('Counter with combos', async ({ app, page, screenshots }) => {
 
 test('Counter menu', async ({ app, page, screenshots }) => {
   await app.launchApp({ scenario: 'sample' });
-  await openCounter(app, 'push-ups');
+  await app.openCounter('push-ups');
   await screenshots.captureScreen('counter-in-progress');
   await app.tapButton('common.moreOptions');
   await screenshots.captureScreen('counter-menu');
@@ -59,7 +51,7 @@ test('Counter at the daily limit', async ({ app, page, screenshots }) => {
       { exerciseId: 'push-ups', repsPerSet: 300, setsPerDay: 20, reps: 5_990 },
     ]),
   );
-  await openCounter(app, 'push-ups');
+  await app.openCounter('push-ups');
   await screenshots.captureScreen('counter-20-sets');
   const addFiveReps = (): Promise<void> => app.tapButton('counter.addFive');
   await screenshots.captureFrame('counter-plus-five', 200, addFiveReps);
@@ -82,7 +74,7 @@ test('Counter with an unlock', async ({ app, page, screenshots }) => {
       { exerciseId: 'push-ups', repsPerSet: 10, setsPerDay: 3, reps: 0 },
     ]),
   );
-  await openCounter(app, 'push-ups');
+  await app.openCounter('push-ups');
   await screenshots.captureFrame('counter-unlock-notice', 300, () =>
     countReps(page, 1),
   );
@@ -90,7 +82,7 @@ test('Counter with an unlock', async ({ app, page, screenshots }) => {
 
 test('timed Counter', async ({ app, page, screenshots }) => {
   await app.launchApp({ scenario: 'sample' });
-  await openCounter(app, 'running');
+  await app.openCounter('running');
   await screenshots.captureScreen('counter-timed-idle');
   await app.tapButton('timer.start');
   await app.waitForText('timer.hints.running');

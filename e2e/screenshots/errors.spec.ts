@@ -13,7 +13,7 @@ test('storage errors', async ({ app, page, screenshots }) => {
   await page.evaluate(
     () => (window.tallybell!.storage.shouldFailWrites = true),
   );
-  await app.openExercise('push-ups');
+  await app.openCounter('push-ups');
   await doubleTap(getCounterCard(page));
   await app.waitForText('app.writeError');
   await screenshots.captureScreen('error-write');

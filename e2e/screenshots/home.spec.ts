@@ -8,8 +8,7 @@ test('Home in progress', async ({ app, page, screenshots }) => {
   await app.launchApp({ scenario: 'sample' });
   await screenshots.capturePages('home-in-progress');
 
-  await app.openExercise('running');
-  await advanceClock(page, 1_000);
+  await app.openCounter('running');
   await app.tapButton('timer.start');
   await app.waitForText('timer.pause');
   await advanceClock(page, 161_000);

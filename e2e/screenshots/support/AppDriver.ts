@@ -4,7 +4,13 @@ import { getBuiltInName } from '../../../src/data/catalog/exerciseText';
 import type { Language } from '../../../src/domain/language';
 import { createI18n } from '../../../src/i18n/createI18n';
 import type { StorageEntries } from '../../../src/storage/keys';
-import { openApp, relaunchApp, type OpenAppOptions } from '../../support/app';
+import {
+  advanceClock,
+  openApp,
+  relaunchApp,
+  type OpenAppOptions,
+} from '../../support/app';
+import { getCounterCard } from '../../support/counter';
 import { NOW } from './histories';
 
 type Role = Parameters<Page['getByRole']>[0];
@@ -73,6 +79,13 @@ export class AppDriver {
   openExercise(exerciseId: string): Promise<void> {
     const name = new RegExp(`^${this.getExerciseName(exerciseId)},`);
     return this.page.getByRole('button', { name }).tap();
+  }
+
+  /** The Counter ignores single touches until the clock has moved past its opening. */
+  async openCounter(exerciseId: string): Promise<void> {
+    await this.openExercise(exerciseId);
+    await getCounterCard(this.page).waitFor();
+    await advanceClock(this.page, 5_000);
   }
 
   openCardMenu(exerciseId: string): Promise<void> {
