@@ -5,13 +5,11 @@ import { pressControl, renderApp } from '../../../test-utils/renderApp';
 async function openCustomGoal(repCount) {
   const services = await renderApp({
     seedData: app => {
-      const exerciseId = app.exerciseStore
-        .getState()
-        .createCustomExercise({
-          name: 'Wall sit',
-          category: 'lowerBody',
-          mode: 'reps',
-        });
+      const exerciseId = app.exerciseStore.getState().createCustomExercise({
+        name: 'Wall sit',
+        category: 'lowerBody',
+        mode: 'reps',
+      });
       saveGoal(app, exerciseId);
       countReps(app, exerciseId, repCount);
       app.rewardStore.getState().dismissCelebration();
