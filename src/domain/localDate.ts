@@ -8,6 +8,7 @@ export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const;
 export type Weekday = (typeof WEEKDAYS)[number];
 
 export const DAY_MS = 86_400_000;
+const LOCAL_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
 // Calendar arithmetic runs on UTC midnights, where every day lasts DAY_MS.
 export function formatUtcDate(timestamp: number): LocalDate {
@@ -15,11 +16,12 @@ export function formatUtcDate(timestamp: number): LocalDate {
 }
 
 export function isLocalDate(value: unknown): value is LocalDate {
-  if (typeof value !== 'string') {
-    return false;
-  }
-  const timestamp = Date.parse(value);
-  return !Number.isNaN(timestamp) && formatUtcDate(timestamp) === value;
+  // A day past the month's end parses as invalid or overflows into the next month.
+  return (
+    typeof value === 'string' &&
+    LOCAL_DATE_PATTERN.test(value) &&
+    new Date(value).getUTCDate() === Number(value.slice(-2))
+  );
 }
 
 export function parseLocalDate(text: string): LocalDate {
