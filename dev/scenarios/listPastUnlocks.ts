@@ -1,4 +1,5 @@
 import { EARNABLE_REWARDS } from '../../src/data/earnableRewards';
+import { countCollectedExercises } from '../../src/domain/goal';
 import { buildHistory } from '../../src/domain/history';
 import {
   addDays,
@@ -8,7 +9,6 @@ import {
 import { getLocalTime, getTimestamp } from '../../src/domain/localTime';
 import type { Reward, RewardUnlock } from '../../src/domain/rewards/reward';
 import {
-  countCollectedExercises,
   createRewardMetrics,
   isRuleMet,
 } from '../../src/domain/rewards/rewardRule';

@@ -1,6 +1,5 @@
-import type { GoalRevision } from './goal';
+import { countCollectedExercises, type GoalRevision } from './goal';
 import type { LocalDate } from './localDate';
-import { countCollectedExercises } from './rewards/rewardRule';
 
 export const MAX_BACKUP_MEGABYTES = 200;
 

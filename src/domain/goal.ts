@@ -104,3 +104,10 @@ export function listActiveGoals(
     .flatMap(exerciseId => goals.get(exerciseId) ?? [])
     .filter(goal => goal.active);
 }
+
+/** The number of distinct exercises ever saved to the list, removed ones included. */
+export function countCollectedExercises(
+  goalRevisions: readonly GoalRevision[],
+): number {
+  return new Set(goalRevisions.map(revision => revision.exerciseId)).size;
+}

@@ -14,6 +14,10 @@ export function interpolateNumber(
   return from + (to - from) * progress;
 }
 
+export function sumValues(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
 export function getMean(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
+  return sumValues(values) / values.length;
 }

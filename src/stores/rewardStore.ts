@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { EARNABLE_REWARDS } from '../data/earnableRewards';
+import { countCollectedExercises } from '../domain/goal';
 import { calculateLifetimeTotals } from '../domain/history';
 import type { LocalDate } from '../domain/localDate';
 import { getLocalTime } from '../domain/localTime';
@@ -11,7 +12,6 @@ import {
   type Unlockable,
 } from '../domain/rewards/reward';
 import {
-  countCollectedExercises,
   createRewardMetrics,
   isRuleMet,
   type RewardMetrics,

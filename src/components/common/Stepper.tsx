@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { clampNumber } from '../../domain/numbers';
 import { useFontScale } from '../../hooks/useFontScale';
 import { sizes, spacing } from '../../theme/spacing';
 import { AppText } from './AppText';
@@ -35,7 +36,7 @@ export function Stepper({
   const decreaseLabel = t('common.decrease', { label });
 
   function applyStep(step: number): void {
-    onChange(Math.min(max, Math.max(min, value + step)));
+    onChange(clampNumber(value + step, min, max));
   }
 
   function handleAccessibilityAction(event: AccessibilityActionEvent): void {

@@ -1,8 +1,9 @@
 import type { ViewProps } from 'react-native';
+import { clampNumber } from '../../domain/numbers';
 
 /** Limits `fraction` to the range from 0 to 1. NaN, as from 0 / 0, gives 0. */
 export function clampFraction(fraction: number): number {
-  return Number.isNaN(fraction) ? 0 : Math.min(1, Math.max(0, fraction));
+  return Number.isNaN(fraction) ? 0 : clampNumber(fraction, 0, 1);
 }
 
 /** Without `label` the indicator is decoration, and the text beside it must state the progress. */

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ExerciseMode } from '../../domain/exercise';
 import type { Goal } from '../../domain/goal';
+import { clampNumber } from '../../domain/numbers';
 import { calculateSetProgress } from '../../domain/setProgress';
 import type { PlateThemeId } from '../../domain/unlockableIds';
 import { useFontScale } from '../../hooks/useFontScale';
@@ -106,7 +107,7 @@ export function CounterDisplay({
           progress={progress}
           setCount={goal.setsPerDay}
           mode={mode}
-          fontSize={Math.max(15, Math.min(24, ringSize / 14))}
+          fontSize={clampNumber(ringSize / 14, 15, 24)}
           maxFontScale={maxFontScale}
         />
         <Barbell

@@ -1,3 +1,5 @@
+import { clampNumber } from '../../domain/numbers';
+
 /** In dp from the card's top-left corner. */
 export interface TouchPoint {
   x: number;
@@ -47,7 +49,7 @@ export function calculateCounterLayout(
   const textHeight = isCompact
     ? COMPACT_TEXT_HEIGHT
     : TEXT_HEIGHT * Math.min(fontScale, maxFontScale);
-  const bannerHeight = Math.min(88, Math.max(56, height * 0.14));
+  const bannerHeight = clampNumber(height * 0.14, 56, 88);
   const barbellWidth = Math.min(
     width - 2 * CARD_PADDING,
     height * 0.52,
@@ -59,7 +61,11 @@ export function calculateCounterLayout(
     barbellWidth * BARBELL_ASPECT_RATIO -
     textHeight;
   const ringSize = Math.round(
-    Math.max(MIN_RING_SIZE, Math.min(width * 0.8, freeHeight, MAX_RING_SIZE)),
+    clampNumber(
+      Math.min(width * 0.8, freeHeight),
+      MIN_RING_SIZE,
+      MAX_RING_SIZE,
+    ),
   );
   return { isRow: false, bannerHeight, ringSize, barbellWidth, maxFontScale };
 }

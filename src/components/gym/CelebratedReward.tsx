@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { clampNumber } from '../../domain/numbers';
 import type { Reward } from '../../domain/rewards/reward';
 import { useLayout } from '../../hooks/useLayout';
 import { Badge } from '../common/Badge';
@@ -24,9 +25,10 @@ export function CelebratedReward({
   reward,
 }: CelebratedRewardProps): ReactElement {
   const { t } = useTranslation();
-  const size = Math.min(
+  const size = clampNumber(
+    useLayout().height - RESERVED_HEIGHT,
+    MIN_RAYS_SIZE,
     MAX_RAYS_SIZE,
-    Math.max(MIN_RAYS_SIZE, useLayout().height - RESERVED_HEIGHT),
   );
   return (
     <ModalScrollView>

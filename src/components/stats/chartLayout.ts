@@ -1,3 +1,5 @@
+import { clampNumber } from '../../domain/numbers';
+
 export const PLOT_HEIGHT = 96;
 /** The height of a bar whose value is 0. */
 const BASELINE_HEIGHT = 2;
@@ -57,7 +59,7 @@ export function findBarAt(
   chartWidth: number,
 ): ChartBar | undefined {
   const index = Math.floor((x / chartWidth) * bars.length);
-  return bars[Math.max(0, Math.min(bars.length - 1, index))];
+  return bars[clampNumber(index, 0, bars.length - 1)];
 }
 
 /** Centres `text` on a bar, inside the chart. The width is an estimate. */
@@ -73,7 +75,7 @@ export function calculateLabelFrame(
   );
   const width = emCount * fontSize;
   const left = barFrame.left + (barFrame.width - width) / 2;
-  return { text, width, left: Math.max(0, Math.min(chartWidth - width, left)) };
+  return { text, width, left: clampNumber(left, 0, chartWidth - width) };
 }
 
 /** While labels overlap, drops every second one, counted from the last. */

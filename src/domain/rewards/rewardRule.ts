@@ -1,4 +1,3 @@
-import type { GoalRevision } from '../goal';
 import type { LifetimeTotals } from '../history';
 
 export interface RewardMetrics {
@@ -28,13 +27,6 @@ export function createRewardMetrics(
     checkInCount,
     collectionSize,
   };
-}
-
-/** The number of distinct exercises ever saved to the list, removed ones included. */
-export function countCollectedExercises(
-  goalRevisions: readonly GoalRevision[],
-): number {
-  return new Set(goalRevisions.map(revision => revision.exerciseId)).size;
 }
 
 export function isRuleMet(rule: RewardRule, metrics: RewardMetrics): boolean {

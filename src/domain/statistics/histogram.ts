@@ -17,10 +17,6 @@ export function addHourReps(
   }
 }
 
-export function sumValues(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
 /** The first of the highest bins, or `null` if every bin is 0. */
 export function findPeakIndex(histogram: readonly number[]): number | null {
   const maxValue = Math.max(...histogram);

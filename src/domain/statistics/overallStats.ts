@@ -2,13 +2,9 @@ import type { ExerciseMode } from '../exercise';
 import { countSets } from '../goal';
 import { calculateLifetimeTotals } from '../history';
 import { addDays, type LocalDate } from '../localDate';
+import { sumValues } from '../numbers';
 import type { TrainingDay } from '../trainingDay';
-import {
-  addHourReps,
-  createHistogram,
-  HOURS_PER_DAY,
-  sumValues,
-} from './histogram';
+import { addHourReps, createHistogram, HOURS_PER_DAY } from './histogram';
 import {
   countRangeDays,
   sliceRecentDays,

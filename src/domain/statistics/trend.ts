@@ -7,7 +7,7 @@ import {
   type LocalDate,
   type Weekday,
 } from '../localDate';
-import { sumValues } from './histogram';
+import { sumValues } from '../numbers';
 
 const MAX_DAILY_TREND_DAYS = 30;
 const MAX_WEEKLY_TREND_DAYS = 26 * 7;

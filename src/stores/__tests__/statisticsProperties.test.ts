@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { DAY_MS } from '../../domain/localDate';
 import { HOUR_MS } from '../../domain/localTime';
+import { sumValues } from '../../domain/numbers';
 import { calculateExerciseStats } from '../../domain/statistics/exerciseStats';
-import { sumValues } from '../../domain/statistics/histogram';
 import { calculateOverallStats } from '../../domain/statistics/overallStats';
 import { calculateTrend } from '../../domain/statistics/trend';
 import {
