@@ -6,11 +6,12 @@ interface ExistingName {
   name: string;
 }
 
-export type CustomNameValidation =
-  | { status: 'valid'; name: string }
+export type CustomNameError =
   | { status: 'empty' }
   | { status: 'tooLong' }
   | ({ status: 'duplicate' } & ExistingName);
+
+type CustomNameValidation = { status: 'valid'; name: string } | CustomNameError;
 
 /** Returns the form in which a custom name is stored and shown. */
 export function normalizeCustomName(input: string): string {

@@ -1,10 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 import { Screen } from '../components/common/Screen';
+import { useActiveGoal } from '../hooks/useActiveGoal';
 import type { RootScreenProps } from '../navigation/routes';
 import { useReturnToList } from '../navigation/useReturnToList';
 import { CounterPane } from './counter/CounterPane';
-import { useActiveGoal } from './counter/useActiveGoal';
 
 export function CounterScreen({
   navigation,

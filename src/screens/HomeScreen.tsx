@@ -6,6 +6,8 @@ import { Screen } from '../components/common/Screen';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { TwoPane } from '../components/common/TwoPane';
 import { WelcomeCard } from '../components/home/WelcomeCard';
+import { useActiveGoal } from '../hooks/useActiveGoal';
+import { useActiveGoals } from '../hooks/useActiveGoals';
 import { useLayout } from '../hooks/useLayout';
 import { useStores } from '../hooks/useStores';
 import { useStoreValue } from '../hooks/useStoreValue';
@@ -13,10 +15,8 @@ import type { TabScreenProps } from '../navigation/routes';
 import { useListSelection } from '../navigation/useListSelection';
 import { HomeAdBanner } from './ads/HomeAdBanner';
 import { CounterPane } from './counter/CounterPane';
-import { useActiveGoal } from './counter/useActiveGoal';
 import { HomeHeader } from './home/HomeHeader';
 import { HomeList } from './home/HomeList';
-import { useActiveGoals } from './home/useActiveGoals';
 
 export function HomeScreen({
   navigation,

@@ -5,12 +5,12 @@ import { DetailHeader } from '../components/common/DetailHeader';
 import { Screen } from '../components/common/Screen';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { ReorderRow } from '../components/home/ReorderRow';
+import { useActiveGoals } from '../hooks/useActiveGoals';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useExerciseResolver } from '../hooks/useExerciseResolver';
 import { useLayout } from '../hooks/useLayout';
 import { useStores } from '../hooks/useStores';
 import type { RootScreenProps } from '../navigation/routes';
-import { useActiveGoals } from './home/useActiveGoals';
 
 function moveExercise(
   exerciseIds: readonly string[],

@@ -8,12 +8,12 @@ import { StatsArtwork } from '../components/stats/StatsArtwork';
 import { StatsSkeleton } from '../components/stats/StatsSkeleton';
 import { calculateLifetimeTotals } from '../domain/history';
 import { useLayout } from '../hooks/useLayout';
+import { useTimeline } from '../hooks/useTimeline';
 import { useListSelection } from '../navigation/useListSelection';
 import { DaySheetProvider } from './day/DaySheetProvider';
 import { ExerciseStatsPane } from './stats/ExerciseStatsPane';
 import { NoWorkouts } from './stats/NoWorkouts';
 import { OverviewPane } from './stats/OverviewPane';
-import { useTimeline } from './stats/useTimeline';
 
 export function StatsScreen(): ReactElement {
   const { t } = useTranslation();

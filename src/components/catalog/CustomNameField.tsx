@@ -6,16 +6,11 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import {
   getCustomNameLength,
   MAX_CUSTOM_NAME_LENGTH,
-  type CustomNameValidation,
+  type CustomNameError,
 } from '../../domain/customExerciseName';
 import { spacing } from '../../theme/spacing';
 import { Button } from '../common/Button';
 import { TextField } from '../common/TextField';
-
-export type CustomNameError = Exclude<
-  CustomNameValidation,
-  { status: 'valid' }
->;
 
 interface CustomNameFieldProps {
   text: string;

@@ -5,7 +5,7 @@ import {
 } from '../../domain/backup';
 import { useStores } from '../../hooks/useStores';
 import { useStoreValue } from '../../hooks/useStoreValue';
-import { useTimeline } from '../stats/useTimeline';
+import { useTimeline } from '../../hooks/useTimeline';
 
 /** `null` while the history is loading. */
 export function useDeviceOverview(): HistoryOverview | null {

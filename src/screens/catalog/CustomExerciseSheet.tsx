@@ -17,9 +17,9 @@ import {
   type ExerciseCategory,
   type ExerciseMode,
 } from '../../domain/exercise';
+import { useCustomName } from '../../hooks/useCustomName';
+import { useNameSheet } from '../../hooks/useNameSheet';
 import { useStores } from '../../hooks/useStores';
-import { useCustomName } from './useCustomName';
-import { useNameSheet } from './useNameSheet';
 
 export interface CustomExerciseSheetHandle {
   /** Without `initialName`, a draft that was closed unfinished continues unchanged. */

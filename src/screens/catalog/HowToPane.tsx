@@ -16,11 +16,11 @@ import {
   getEquipmentName,
   getHowTo,
 } from '../../data/catalog/exerciseText';
+import { useActiveGoal } from '../../hooks/useActiveGoal';
 import { useIsAppActive } from '../../hooks/useIsAppActive';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useTheme } from '../../hooks/useTheme';
 import { spacing } from '../../theme/spacing';
-import { useActiveGoal } from '../counter/useActiveGoal';
 
 interface HowToPaneProps {
   exercise: BuiltInExercise;

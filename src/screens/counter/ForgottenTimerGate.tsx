@@ -8,10 +8,10 @@ import {
 import { ModalsHiddenContext } from '../../components/common/AppModal';
 import { ForgottenTimerSheet } from '../../components/counter/ForgottenTimerSheet';
 import { getDailyTarget } from '../../domain/goal';
+import { useActiveGoal } from '../../hooks/useActiveGoal';
 import { useExerciseResolver } from '../../hooks/useExerciseResolver';
 import { useStores } from '../../hooks/useStores';
 import { useStoreValue } from '../../hooks/useStoreValue';
-import { useActiveGoal } from './useActiveGoal';
 
 /** iOS refuses to present a modal while another is being dismissed, and nothing retries it. */
 const MODAL_HANDOVER_DELAY_MS = 500;

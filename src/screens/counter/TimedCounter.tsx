@@ -8,8 +8,8 @@ import { TimerButtons } from '../../components/counter/TimerButtons';
 import type { GoalRevision } from '../../domain/goal';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useStores } from '../../hooks/useStores';
+import { useTimerStatus } from '../../hooks/useTimerStatus';
 import { useCounterContent } from './useCounterContent';
-import { useTimerStatus } from './useTimerStatus';
 
 interface TimedCounterProps {
   goal: GoalRevision;

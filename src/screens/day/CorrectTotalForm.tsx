@@ -14,10 +14,10 @@ import { MAX_DAILY_REPS } from '../../domain/repEvent';
 import { useExerciseResolver } from '../../hooks/useExerciseResolver';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useStores } from '../../hooks/useStores';
+import { useTrainingDays } from '../../hooks/useTrainingDays';
 import { formatAmount } from '../../i18n/formatAmounts';
 import { formatDayTitle } from '../../i18n/formatPastDates';
 import { spacing } from '../../theme/spacing';
-import { useTrainingDays } from './useTrainingDays';
 
 type SubmitStatus = 'idle' | 'invalid' | 'saving' | 'failed';
 

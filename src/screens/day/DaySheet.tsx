@@ -12,9 +12,9 @@ import { useExerciseResolver } from '../../hooks/useExerciseResolver';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useStores } from '../../hooks/useStores';
 import { useStoreValue } from '../../hooks/useStoreValue';
+import { useTrainingDays } from '../../hooks/useTrainingDays';
 import { formatDayTitle } from '../../i18n/formatPastDates';
 import { CorrectTotalForm } from './CorrectTotalForm';
-import { useTrainingDays } from './useTrainingDays';
 
 type DayChange = 'corrected' | 'marked' | 'unmarked';
 

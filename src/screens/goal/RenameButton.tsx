@@ -8,9 +8,9 @@ import { IconButton } from '../../components/common/IconButton';
 import { Sheet } from '../../components/common/Sheet';
 import { findBuiltInExercise } from '../../data/catalog/builtInExercises';
 import type { NamedExercise } from '../../data/resolveExercise';
+import { useCustomName } from '../../hooks/useCustomName';
+import { useNameSheet } from '../../hooks/useNameSheet';
 import { useStores } from '../../hooks/useStores';
-import { useCustomName } from '../catalog/useCustomName';
-import { useNameSheet } from '../catalog/useNameSheet';
 
 interface RenameButtonProps {
   /** A custom exercise. */

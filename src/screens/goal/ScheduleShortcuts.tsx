@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/common/Chip';
 import { ChipRadioGroup } from '../../components/common/ChipRadioGroup';
 import { WEEKDAYS, type Weekday } from '../../domain/localDate';
+import { useActiveGoals } from '../../hooks/useActiveGoals';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useServices';
 import { formatWeekdayList } from '../../i18n/formatWeekdayList';
-import { useActiveGoals } from '../home/useActiveGoals';
 
 interface ScheduleShortcutsProps {
   scheduledWeekdays: readonly Weekday[];

@@ -8,8 +8,8 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import { useStoreValue } from '../../hooks/useStoreValue';
+import { useTimerStatus } from '../../hooks/useTimerStatus';
 import { formatWeekdayList } from '../../i18n/formatWeekdayList';
-import { useTimerStatus } from '../counter/useTimerStatus';
 
 interface HomeExerciseCardProps {
   goal: GoalRevision;

@@ -12,8 +12,8 @@ import {
   type ExerciseDayStatus,
 } from '../../domain/statistics/exerciseDay';
 import { useServices } from '../../hooks/useServices';
+import { useTrainingDays } from '../../hooks/useTrainingDays';
 import { useOpenDaySheet } from '../day/DaySheetProvider';
-import { useTrainingDays } from '../day/useTrainingDays';
 
 const APPEARANCES: Record<ExerciseDayStatus, DayAppearance> = {
   done: 'filled',

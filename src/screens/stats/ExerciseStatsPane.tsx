@@ -10,11 +10,11 @@ import { calculateExerciseStats } from '../../domain/statistics/exerciseStats';
 import type { StatsRange } from '../../domain/statistics/statsRange';
 import { useExerciseResolver } from '../../hooks/useExerciseResolver';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTimeline } from '../../hooks/useTimeline';
 import { formatPastDate } from '../../i18n/formatPastDates';
 import { sizes } from '../../theme/spacing';
 import { ExerciseCalendar } from './ExerciseCalendar';
 import { ExerciseCharts } from './ExerciseCharts';
-import { useTimeline } from './useTimeline';
 
 const RANGES = ['last7Days', 'last30Days', 'lastYear', 'allTime'] as const;
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { ModalProps } from '../../components/common/AppModal';
+import type { ModalProps } from '../components/common/AppModal';
 
 interface NameSheet {
   sheetProps: ModalProps;

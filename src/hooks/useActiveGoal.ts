@@ -1,6 +1,6 @@
-import type { GoalRevision } from '../../domain/goal';
-import { useStores } from '../../hooks/useStores';
-import { useStoreValue } from '../../hooks/useStoreValue';
+import type { GoalRevision } from '../domain/goal';
+import { useStores } from './useStores';
+import { useStoreValue } from './useStoreValue';
 
 /** Today's goal, or `undefined` if the exercise is not on the list. */
 export function useActiveGoal(

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { listActiveGoals, type GoalRevision } from '../../domain/goal';
-import { useStores } from '../../hooks/useStores';
-import { useStoreValue } from '../../hooks/useStoreValue';
+import { listActiveGoals, type GoalRevision } from '../domain/goal';
+import { useStores } from './useStores';
+import { useStoreValue } from './useStoreValue';
 
 /** Today's goal for each exercise on the list, in the trainee's order. */
 export function useActiveGoals(): GoalRevision[] {

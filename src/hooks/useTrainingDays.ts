@@ -1,7 +1,7 @@
-import type { LocalDate } from '../../domain/localDate';
-import type { TrainingDay } from '../../domain/trainingDay';
-import { useStores } from '../../hooks/useStores';
-import { useStoreValue } from '../../hooks/useStoreValue';
+import type { LocalDate } from '../domain/localDate';
+import type { TrainingDay } from '../domain/trainingDay';
+import { useStores } from './useStores';
+import { useStoreValue } from './useStoreValue';
 
 interface TrainingDays {
   getDay: (localDate: LocalDate) => TrainingDay;

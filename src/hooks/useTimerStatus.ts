@@ -1,6 +1,6 @@
-import { getElapsedMs, type TimerSession } from '../../domain/timer';
-import { useStores } from '../../hooks/useStores';
-import { useStoreValue } from '../../hooks/useStoreValue';
+import { getElapsedMs, type TimerSession } from '../domain/timer';
+import { useStores } from './useStores';
+import { useStoreValue } from './useStoreValue';
 
 interface TimerStatus {
   timerState: TimerSession['state'] | 'idle';

@@ -1,7 +1,7 @@
 import { useDeferredValue, useMemo } from 'react';
-import type { Timeline } from '../../domain/statistics/statsRange';
-import { useStores } from '../../hooks/useStores';
-import { useStoreValue } from '../../hooks/useStoreValue';
+import type { Timeline } from '../domain/statistics/statsRange';
+import { useStores } from './useStores';
+import { useStoreValue } from './useStoreValue';
 
 /** `null` on the first render, and while the history is loading. */
 export function useTimeline(): Timeline | null {

@@ -1,10 +1,12 @@
 import { useRef, useState, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
-import type { CustomNameError } from '../../components/catalog/CustomNameField';
-import { listCatalogEntries } from '../../data/catalog/catalogEntries';
-import { validateCustomName } from '../../domain/customExerciseName';
-import { useLanguage } from '../../hooks/useLanguage';
-import { useStores } from '../../hooks/useStores';
+import { listCatalogEntries } from '../data/catalog/catalogEntries';
+import {
+  validateCustomName,
+  type CustomNameError,
+} from '../domain/customExerciseName';
+import { useLanguage } from './useLanguage';
+import { useStores } from './useStores';
 
 interface CustomName {
   /** Props for `CustomNameField`. */
