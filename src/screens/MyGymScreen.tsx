@@ -15,6 +15,7 @@ import { SegmentedControl } from '../components/common/SegmentedControl';
 import { TwoPane } from '../components/common/TwoPane';
 import { UnlockablePreview } from '../components/gym/UnlockablePreview';
 import type { Unlockable } from '../domain/rewards/reward';
+import { useDeferredMount } from '../hooks/useDeferredMount';
 import { useLayout } from '../hooks/useLayout';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useStores } from '../hooks/useStores';
@@ -38,7 +39,7 @@ export function MyGymScreen(): ReactElement {
   const [selectedSection, setSelectedSection] = useState<GymSection>('medal');
   // Both are deferred, so that the artwork mounts in a time-sliced render.
   const section = useDeferredValue(selectedSection);
-  const isContentMounted = useDeferredValue(true, false);
+  const isContentMounted = useDeferredMount();
   const metrics = useStoreValue(
     useStores().rewardStore,
     state => state.metrics,

@@ -1,6 +1,6 @@
 import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../components/common/ListGroup';
 import { ListRow } from '../components/common/ListRow';
@@ -8,6 +8,7 @@ import { Screen } from '../components/common/Screen';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { TabHeader } from '../components/common/TabHeader';
 import { AboutGroup } from '../components/settings/AboutGroup';
+import { useDeferredMount } from '../hooks/useDeferredMount';
 import type { TabScreenProps } from '../navigation/routes';
 import { DeleteAllRow } from './lock/DeleteAllRow';
 import { LockSettingsRows } from './lock/LockSettingsRows';
@@ -19,8 +20,7 @@ export function SettingsScreen({
   navigation,
 }: TabScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
-  // The header renders first, and the rows follow in a time-sliced render.
-  const isContentMounted = useDeferredValue(true, false);
+  const isContentMounted = useDeferredMount();
   return (
     <Screen hasReadableWidth>
       <TabHeader

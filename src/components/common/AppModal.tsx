@@ -2,7 +2,6 @@ import {
   createContext,
   useContext,
   useEffect,
-  useEffectEvent,
   useState,
   type ReactElement,
   type ReactNode,
@@ -20,6 +19,7 @@ import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useTheme } from '../../hooks/useTheme';
+import { useTimeout } from '../../hooks/useTimeout';
 import { durations } from '../../theme/motion';
 import { spacing } from '../../theme/spacing';
 import { RegisterModalContext } from './OpenModalProvider';
@@ -65,7 +65,6 @@ export function AppModal({
   const [visibleChildren, setVisibleChildren] = useState(children);
   const [hasOpened, setHasOpened] = useState(isVisible);
   const [hideCount, setHideCount] = useState(0);
-  const handleDismissed = useEffectEvent(() => onClosed?.());
 
   if (isVisible && !hasOpened) {
     setHasOpened(true);
@@ -79,16 +78,11 @@ export function AppModal({
     [isVisible, registerModal],
   );
 
-  useEffect(() => {
-    if (hideCount === 0) {
-      return undefined;
-    }
-    const timeoutId = setTimeout(
-      () => handleDismissed(),
-      NATIVE_DISMISS_DELAY_MS,
-    );
-    return () => clearTimeout(timeoutId);
-  }, [hideCount]);
+  useTimeout(
+    () => onClosed?.(),
+    hideCount > 0 ? NATIVE_DISMISS_DELAY_MS : null,
+    hideCount,
+  );
 
   if (isHidden || !hasOpened) {
     return null;

@@ -1,14 +1,10 @@
-import {
-  useContext,
-  useEffect,
-  useEffectEvent,
-  type ReactElement,
-} from 'react';
+import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLayout } from '../../hooks/useLayout';
+import { useTimeout } from '../../hooks/useTimeout';
 import { durations } from '../../theme/motion';
 import { radii } from '../../theme/radii';
 import { sizes, spacing } from '../../theme/spacing';
@@ -41,13 +37,9 @@ export function Toast({
   const { isCompactLandscape, isLargeText, isTwoPane } = useLayout();
   const isStacked = isLargeText && !isCompactLandscape;
   const isAtBottom = bottomInset > 0;
-  const handleTimeout = useEffectEvent(onDismiss);
   useAnnouncement(message);
 
-  useEffect(() => {
-    const timeoutId = setTimeout(() => handleTimeout(), durations.toast);
-    return () => clearTimeout(timeoutId);
-  }, [message]);
+  useTimeout(onDismiss, durations.toast, message);
 
   function handleActionPress(): void {
     onDismiss();

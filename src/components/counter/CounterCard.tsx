@@ -1,5 +1,4 @@
 import {
-  useDeferredValue,
   useImperativeHandle,
   useRef,
   useState,
@@ -13,6 +12,7 @@ import {
   type LayoutChangeEvent,
 } from 'react-native';
 import type { TouchEffectId } from '../../domain/unlockableIds';
+import { useDeferredMount } from '../../hooks/useDeferredMount';
 import { radii } from '../../theme/radii';
 import { spacing } from '../../theme/spacing';
 import { HeroCard } from '../common/HeroCard';
@@ -50,7 +50,7 @@ export function CounterCard({
   });
   const effectLayerRef = useRef<TouchEffectHandle>(null);
   // The particles are invisible until a rep, so they mount in a time-sliced render.
-  const isEffectLayerMounted = useDeferredValue(true, false);
+  const isEffectLayerMounted = useDeferredMount();
 
   useImperativeHandle(ref, () => ({
     playEffect: (point = { x: size.width / 2, y: size.height / 2 }) =>

@@ -1,8 +1,9 @@
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { findDemonstration } from '../../data/demonstrations/findDemonstration';
 import { findThumbnail } from '../../data/demonstrations/findThumbnail';
 import type { ExerciseCategory } from '../../domain/exercise';
+import { useDeferredMount } from '../../hooks/useDeferredMount';
 import { FigurePicture } from './FigurePicture';
 
 interface ExerciseThumbnailProps {
@@ -17,8 +18,7 @@ export const ExerciseThumbnail = memo(function ExerciseThumbnailView({
   category,
   size,
 }: ExerciseThumbnailProps): ReactElement | null {
-  // A deferred render is time-sliced, so a batch of new rows makes no long task.
-  const isReady = useDeferredValue(true, false);
+  const isReady = useDeferredMount();
   if (!findDemonstration(exerciseId)) {
     return null;
   }

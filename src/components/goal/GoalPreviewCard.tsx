@@ -1,9 +1,10 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ExerciseMode } from '../../domain/exercise';
 import { getDailyTarget, type Goal } from '../../domain/goal';
 import type { PlateThemeId } from '../../domain/unlockableIds';
+import { useDeferredMount } from '../../hooks/useDeferredMount';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme/spacing';
@@ -33,8 +34,7 @@ export function GoalPreviewCard({
   const { targetFontSize, barbellWidth } = isCompact
     ? COMPACT_METRICS
     : REGULAR_METRICS;
-  // The plates follow in a time-sliced render, so that they do not delay the screen.
-  const isBarbellReady = useDeferredValue(true, false);
+  const isBarbellReady = useDeferredMount();
   const dailyTarget = getDailyTarget(goal);
   return (
     <HeroCard style={[styles.card, isCompactLandscape && styles.row]}>

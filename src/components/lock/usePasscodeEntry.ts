@@ -1,5 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { PASSCODE_LENGTH } from '../../domain/lock';
+import { useTimeout } from '../../hooks/useTimeout';
 
 const CLEAR_DELAY_MS = 300;
 const EMPTY_ENTRY = { digits: '', isRejected: false };
@@ -22,13 +23,7 @@ export function usePasscodeEntry(
   const isComplete = entry.digits.length === PASSCODE_LENGTH;
   const pendingDigits = isComplete ? '' : entry.digits;
 
-  useEffect(() => {
-    if (!isComplete) {
-      return undefined;
-    }
-    const timeoutId = setTimeout(() => setEntry(EMPTY_ENTRY), CLEAR_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, [isComplete]);
+  useTimeout(() => setEntry(EMPTY_ENTRY), isComplete ? CLEAR_DELAY_MS : null);
 
   return {
     digitCount: entry.digits.length,

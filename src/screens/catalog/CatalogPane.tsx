@@ -13,6 +13,7 @@ import { Button } from '../../components/common/Button';
 import { DetailHeader } from '../../components/common/DetailHeader';
 import { BUILT_IN_EXERCISES } from '../../data/catalog/builtInExercises';
 import type { ExerciseCategory } from '../../domain/exercise';
+import { useDeferredMount } from '../../hooks/useDeferredMount';
 import { CatalogResults } from './CatalogResults';
 import {
   CustomExerciseSheet,
@@ -37,7 +38,7 @@ export function CatalogPane({
   // The field and the tabs render first, and the rows follow in an interruptible render.
   const listQuery = useDeferredValue(query.trim());
   const listCategory = useDeferredValue(category);
-  const areResultsReady = useDeferredValue(true, false);
+  const areResultsReady = useDeferredMount();
 
   const handleSelectCategory = useCallback((nextCategory: ExerciseCategory) => {
     setCategory(nextCategory);

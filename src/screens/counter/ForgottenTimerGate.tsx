@@ -1,10 +1,4 @@
-import {
-  useContext,
-  useEffect,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { ModalsHiddenContext } from '../../components/common/AppModal';
 import { ForgottenTimerSheet } from '../../components/counter/ForgottenTimerSheet';
 import { getDailyTarget } from '../../domain/goal';
@@ -12,6 +6,7 @@ import { useActiveGoal } from '../../hooks/useActiveGoal';
 import { useExerciseResolver } from '../../hooks/useExerciseResolver';
 import { useStores } from '../../hooks/useStores';
 import { useStoreValue } from '../../hooks/useStoreValue';
+import { useTimeout } from '../../hooks/useTimeout';
 
 /** iOS refuses to present a modal while another is being dismissed, and nothing retries it. */
 const MODAL_HANDOVER_DELAY_MS = 500;
@@ -35,13 +30,11 @@ export function ForgottenTimerGate({
   const hasQuestion = forgottenTimer !== null;
   const [hasQuestionAfterDelay, setHasQuestionAfterDelay] = useState(false);
 
-  useEffect(() => {
-    const timeoutId = setTimeout(
-      () => setHasQuestionAfterDelay(hasQuestion),
-      MODAL_HANDOVER_DELAY_MS,
-    );
-    return () => clearTimeout(timeoutId);
-  }, [hasQuestion]);
+  useTimeout(
+    () => setHasQuestionAfterDelay(hasQuestion),
+    MODAL_HANDOVER_DELAY_MS,
+    hasQuestion,
+  );
 
   return (
     <>

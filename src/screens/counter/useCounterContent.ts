@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CounterDisplayContent } from '../../components/counter/CounterDisplay';
 import { DOUBLE_TAP_TIMEOUT_MS } from '../../components/counter/CountGestureArea';
@@ -8,6 +8,7 @@ import { countSets, type GoalRevision } from '../../domain/goal';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStores } from '../../hooks/useStores';
 import { useStoreValue } from '../../hooks/useStoreValue';
+import { useTimeout } from '../../hooks/useTimeout';
 import type { CountResult } from '../../stores/counterStore';
 
 interface CounterContent {
@@ -60,13 +61,7 @@ export function useCounterContent(
   );
   const [acceptsSingleTouches, setAcceptsSingleTouches] = useState(false);
 
-  useEffect(() => {
-    const timeoutId = setTimeout(
-      () => setAcceptsSingleTouches(true),
-      DOUBLE_TAP_TIMEOUT_MS,
-    );
-    return () => clearTimeout(timeoutId);
-  }, []);
+  useTimeout(() => setAcceptsSingleTouches(true), DOUBLE_TAP_TIMEOUT_MS);
 
   const announcementKind =
     result?.outcome === 'goal' || result?.outcome === 'set'

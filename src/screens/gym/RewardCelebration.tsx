@@ -1,4 +1,4 @@
-import { useContext, useEffect, useState, type ReactElement } from 'react';
+import { useContext, useState, type ReactElement } from 'react';
 import { ModalsHiddenContext } from '../../components/common/AppModal';
 import { HasOpenModalContext } from '../../components/common/OpenModalProvider';
 import { CelebrationDialog } from '../../components/gym/CelebrationDialog';
@@ -6,6 +6,7 @@ import type { Unlockable } from '../../domain/rewards/reward';
 import { useIsAppActive } from '../../hooks/useIsAppActive';
 import { useStores } from '../../hooks/useStores';
 import { useStoreValue } from '../../hooks/useStoreValue';
+import { useTimeout } from '../../hooks/useTimeout';
 
 /**
  * Outlasts a closing modal, because iOS presents one at a time, and the moment
@@ -34,16 +35,10 @@ export function RewardCelebration(): ReactElement {
     !hasOpenModal &&
     !areModalsHidden;
 
-  useEffect(() => {
-    if (!canPresent) {
-      return undefined;
-    }
-    const timeoutId = setTimeout(
-      () => setIsVisible(true),
-      PRESENTATION_DELAY_MS,
-    );
-    return () => clearTimeout(timeoutId);
-  }, [canPresent]);
+  useTimeout(
+    () => setIsVisible(true),
+    canPresent ? PRESENTATION_DELAY_MS : null,
+  );
 
   function handleClose(): void {
     setIsVisible(false);

@@ -1,7 +1,8 @@
-import { useDeferredValue, useEffect, type ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { UnlockBanner } from '../../components/gym/UnlockBanner';
 import { useStores } from '../../hooks/useStores';
 import { useStoreValue } from '../../hooks/useStoreValue';
+import { useTimeout } from '../../hooks/useTimeout';
 import { durations } from '../../theme/motion';
 
 export function UnlockNotice(): ReactElement | null {
@@ -11,16 +12,11 @@ export function UnlockNotice(): ReactElement | null {
     useStoreValue(rewardStore, state => state.noticeRewards),
   );
 
-  useEffect(() => {
-    if (!rewards) {
-      return undefined;
-    }
-    const timeoutId = setTimeout(
-      rewardStore.getState().dismissNotice,
-      durations.toast,
-    );
-    return () => clearTimeout(timeoutId);
-  }, [rewards, rewardStore]);
+  useTimeout(
+    rewardStore.getState().dismissNotice,
+    rewards ? durations.toast : null,
+    rewards,
+  );
 
   return rewards && <UnlockBanner rewards={rewards} />;
 }
