@@ -1,6 +1,10 @@
 import { act } from '@testing-library/react-native';
 
 const STEP_MS = 20;
+/** Longer than a sheet's animation and a clock tick. */
+const FLUSH_STEP_MS = 400;
+/** A menu action takes three steps: the menu closes, the action runs, the next sheet opens. */
+const FLUSH_STEP_COUNT = 3;
 
 /** Advances Jest's fake timers in steps, so that a timer which a render starts on the way also fires. */
 export async function advanceTimers(durationMs: number): Promise<void> {
@@ -11,7 +15,9 @@ export async function advanceTimers(durationMs: number): Promise<void> {
   }
 }
 
-/** Long enough for one sheet or dialog to close and the next to open. */
-export function finishModalAnimations(): Promise<void> {
-  return advanceTimers(1000);
+/** Lets pending reads, ticks and sheet transitions finish. It does not move the `Clock`. */
+export async function flushUpdates(): Promise<void> {
+  for (let stepIndex = 0; stepIndex < FLUSH_STEP_COUNT; stepIndex += 1) {
+    await act(() => jest.advanceTimersByTimeAsync(FLUSH_STEP_MS));
+  }
 }

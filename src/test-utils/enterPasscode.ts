@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { flushUpdates } from './renderApp';
+import { flushUpdates } from './advanceTimers';
 
 export async function enterPasscode(digits: string): Promise<void> {
   for (const digit of digits) {

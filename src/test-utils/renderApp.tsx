@@ -1,17 +1,13 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import {
   createFakeServices,
   relaunchFakeServices,
   type FakeServices,
 } from '../../dev/fakes/createFakeServices';
 import { App } from '../App';
+import { flushUpdates } from './advanceTimers';
 import { flushPromises, launchStores, type TestApp } from './launchStores';
 import { PHONE_SIZE, resizeWindow } from './resizeWindow';
-
-/** Longer than a sheet's animation and a clock tick. */
-const TIMER_STEP_MS = 400;
-/** A menu action takes three steps: the menu closes, the action runs, the next sheet opens. */
-const TIMER_STEP_COUNT = 3;
 
 interface RenderAppOptions {
   services?: FakeServices;
@@ -38,13 +34,6 @@ export async function renderApp({
   render(<App services={appServices} />);
   await flushUpdates();
   return appServices;
-}
-
-/** Lets pending reads, ticks and sheet transitions finish. It does not move the `Clock`. */
-export async function flushUpdates(): Promise<void> {
-  for (let stepIndex = 0; stepIndex < TIMER_STEP_COUNT; stepIndex += 1) {
-    await act(() => jest.advanceTimersByTimeAsync(TIMER_STEP_MS));
-  }
 }
 
 export async function pressControl(

@@ -1,12 +1,9 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
+import { flushUpdates } from '../../test-utils/advanceTimers';
 import { saveGoal } from '../../test-utils/launchStores';
-import {
-  flushUpdates,
-  pressControl,
-  renderApp,
-} from '../../test-utils/renderApp';
+import { pressControl, renderApp } from '../../test-utils/renderApp';
 
 async function openCounter({
   exerciseId = 'push-ups',

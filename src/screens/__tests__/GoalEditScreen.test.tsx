@@ -1,12 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
+import { flushUpdates } from '../../test-utils/advanceTimers';
 import { enterText } from '../../test-utils/enterText';
 import { saveGoal } from '../../test-utils/launchStores';
-import {
-  flushUpdates,
-  pressControl,
-  renderApp,
-} from '../../test-utils/renderApp';
+import { pressControl, renderApp } from '../../test-utils/renderApp';
 
 async function openFromCatalog(options) {
   await renderApp(options);

@@ -1,10 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
-import {
-  flushUpdates,
-  pressControl,
-  renderApp,
-} from '../../test-utils/renderApp';
+import { flushUpdates } from '../../test-utils/advanceTimers';
+import { pressControl, renderApp } from '../../test-utils/renderApp';
 
 const LINK_NAME = 'Ad: Sample banner';
 

@@ -1,11 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
+import { flushUpdates } from '../../test-utils/advanceTimers';
 import { countReps, saveGoal } from '../../test-utils/launchStores';
-import {
-  flushUpdates,
-  pressControl,
-  renderApp,
-} from '../../test-utils/renderApp';
+import { pressControl, renderApp } from '../../test-utils/renderApp';
 import { TABLET_SIZE } from '../../test-utils/resizeWindow';
 
 function seedTwoGoals(app) {

@@ -3,6 +3,7 @@ import { AccessibilityInfo, BackHandler, Keyboard } from 'react-native';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { TEST_PASSCODE } from '../../../dev/testPasscode';
 import { TAB_ROLE } from '../../components/common/tabRoles';
+import { flushUpdates } from '../../test-utils/advanceTimers';
 import { enterPasscode } from '../../test-utils/enterPasscode';
 import { saveGoal } from '../../test-utils/launchStores';
 import {
@@ -13,11 +14,7 @@ import {
   turnOnLock,
   WRONG_PASSCODE,
 } from '../../test-utils/lockFixtures';
-import {
-  flushUpdates,
-  pressControl,
-  renderApp,
-} from '../../test-utils/renderApp';
+import { pressControl, renderApp } from '../../test-utils/renderApp';
 
 const queryHomeTab = () => screen.queryByRole(TAB_ROLE, { name: 'Home' });
 

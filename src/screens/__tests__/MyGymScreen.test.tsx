@@ -1,11 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DAY_MS } from '../../domain/localDate';
+import { flushUpdates } from '../../test-utils/advanceTimers';
 import { saveGoal } from '../../test-utils/launchStores';
-import {
-  flushUpdates,
-  pressControl,
-  renderApp,
-} from '../../test-utils/renderApp';
+import { pressControl, renderApp } from '../../test-utils/renderApp';
 
 /** Opens My Gym for a trainee with 1,200 reps. */
 async function openSection(sectionName = 'Medals') {

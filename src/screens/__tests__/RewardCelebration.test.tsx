@@ -1,11 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '../../domain/localTime';
+import { flushUpdates } from '../../test-utils/advanceTimers';
 import { saveGoal } from '../../test-utils/launchStores';
-import {
-  flushUpdates,
-  pressControl,
-  renderApp,
-} from '../../test-utils/renderApp';
+import { pressControl, renderApp } from '../../test-utils/renderApp';
 import {
   PHONE_SIZE,
   resizeWindow,

@@ -1,12 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { TAB_ROLE } from '../../components/common/tabRoles';
+import { flushUpdates } from '../../test-utils/advanceTimers';
 import { countReps, saveGoal, setClock } from '../../test-utils/launchStores';
-import {
-  flushUpdates,
-  pressControl,
-  renderApp,
-} from '../../test-utils/renderApp';
+import { pressControl, renderApp } from '../../test-utils/renderApp';
 import { TABLET_SIZE } from '../../test-utils/resizeWindow';
 
 /** Push-ups at 10×2: 25 on Monday, March 1, none on March 2, and 5 today. */

@@ -1,8 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { PLATE_THEME_IDS } from '../../../domain/unlockableIds';
+import { advanceTimers } from '../../../test-utils/advanceTimers';
 import { renderComponent } from '../../../test-utils/renderComponent';
 import { Barbell } from '../Barbell';
 
@@ -22,10 +23,6 @@ function createBarbell(plateCount, props = {}) {
 
 function queryPlates() {
   return screen.queryAllByTestId('barbell-plate');
-}
-
-async function advanceTimers(durationMs) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 beforeEach(() => jest.useFakeTimers());

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { finishModalAnimations } from '../../../test-utils/advanceTimers';
+import { flushUpdates } from '../../../test-utils/advanceTimers';
 import { renderComponent } from '../../../test-utils/renderComponent';
 import { Button } from '../Button';
 import { MenuSheet } from '../MenuSheet';
@@ -23,7 +23,7 @@ function ControlledMenu({ onEdit }) {
 async function pressButtons(...names) {
   for (const name of names) {
     fireEvent.press(screen.getByRole('button', { name }));
-    await finishModalAnimations();
+    await flushUpdates();
   }
 }
 

@@ -1,8 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import {
-  advanceTimers,
-  finishModalAnimations,
-} from '../../../test-utils/advanceTimers';
+import { advanceTimers, flushUpdates } from '../../../test-utils/advanceTimers';
 import { renderComponent } from '../../../test-utils/renderComponent';
 import { ModalsHiddenContext } from '../AppModal';
 import { Button } from '../Button';
@@ -28,7 +25,7 @@ function createSheet(sheetProps = {}) {
 
 async function renderOpenSheet() {
   renderComponent(createSheet());
-  await finishModalAnimations();
+  await flushUpdates();
 }
 
 beforeEach(() => {
@@ -63,7 +60,7 @@ describe('Sheet', () => {
     screen.rerender(createSheet({ isVisible: false }));
     await advanceTimers(200);
     expect(onClosed).not.toHaveBeenCalled();
-    await finishModalAnimations();
+    await flushUpdates();
     expect(screen.queryByText('Squats')).toBeNull();
     expect(onClosed).toHaveBeenCalledTimes(1);
   });

@@ -1,14 +1,13 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createRef, Profiler } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
+import { advanceTimers } from '../../../test-utils/advanceTimers';
 import { renderComponent } from '../../../test-utils/renderComponent';
 import { TouchEffectLayer } from '../TouchEffectLayer';
 
 const HIDDEN = { includeHiddenElements: true };
 
-const advanceClock = durationMs =>
-  act(() => jest.advanceTimersByTimeAsync(durationMs));
 const getStyles = testId =>
   screen.getAllByTestId(testId, HIDDEN).map(view => getAnimatedStyle(view));
 const countVisibleParticles = () =>
@@ -24,13 +23,13 @@ async function renderLayer(effectId) {
     </Profiler>
   );
   renderComponent(createLayer(effectId));
-  await advanceClock(50);
+  await advanceTimers(50);
   return {
     onRender,
     setEffectId: id => screen.rerender(createLayer(id)),
     playEffect: async (point = { x: 0, y: 0 }) => {
       ref.current.playEffect(point);
-      await advanceClock(100);
+      await advanceTimers(100);
     },
   };
 }
@@ -65,7 +64,7 @@ it('shows nothing after the effect ends', async () => {
   const { playEffect } = await renderLayer('ripple');
 
   await playEffect();
-  await advanceClock(600);
+  await advanceTimers(600);
 
   expect(countVisibleParticles()).toBe(0);
 });
@@ -88,7 +87,7 @@ it('renders nothing in React for a play', async () => {
   onRender.mockClear();
 
   await playEffect();
-  await advanceClock(900);
+  await advanceTimers(900);
 
   expect(onRender).not.toHaveBeenCalled();
 });
@@ -139,7 +138,7 @@ describe('with reduced motion', () => {
     await playEffect();
     const expectedStyles = getStyles('touch-effect-particle');
 
-    await advanceClock(200);
+    await advanceTimers(200);
 
     expect(getStyles('touch-effect-particle')).toEqual(expectedStyles);
   });
@@ -148,7 +147,7 @@ describe('with reduced motion', () => {
     const { playEffect } = await renderLayer('ripple');
 
     await playEffect();
-    await advanceClock(200);
+    await advanceTimers(200);
 
     expect(getStyles('touch-effect')[0].opacity).toBeCloseTo(0.5, 1);
   });

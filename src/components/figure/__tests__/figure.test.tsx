@@ -1,6 +1,7 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
+import { advanceTimers } from '../../../test-utils/advanceTimers';
 import { ReducedMotionContext } from '../../../theme/ReducedMotionProvider';
 import { ExerciseDemonstration } from '../ExerciseDemonstration';
 import { ExerciseThumbnail } from '../ExerciseThumbnail';
@@ -22,16 +23,12 @@ function createDemonstration(props) {
   );
 }
 
-function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
 async function renderPlayingDemonstration() {
   render(createDemonstration());
   fireEvent(screen.getByTestId('figure-stage'), 'layout', {
     nativeEvent: { layout: { width: 300, height: 200 } },
   });
-  await advanceTime(100);
+  await advanceTimers(100);
 }
 
 function getLayerStyles() {
@@ -56,11 +53,11 @@ describe('ExerciseDemonstration', () => {
     await renderPlayingDemonstration();
     const initialStyles = getLayerStyles();
 
-    await advanceTime(400);
+    await advanceTimers(400);
     screen.rerender(createDemonstration({ isPlaying: false }));
-    await advanceTime(100);
+    await advanceTimers(100);
     const pausedStyles = getLayerStyles();
-    await advanceTime(400);
+    await advanceTimers(400);
 
     expect(pausedStyles).not.toEqual(initialStyles);
     expect(getLayerStyles()).toEqual(pausedStyles);
