@@ -5,8 +5,6 @@ export const spacing = {
   lg: 16,
   xl: 20,
   xxl: 24,
-  xxxl: 32,
-  huge: 48,
   /** Between a screen's edge and its content. */
   gutter: 16,
   /** Between adjacent cards. */

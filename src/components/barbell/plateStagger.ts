@@ -2,7 +2,7 @@ const STAGGER_INTERVAL_MS = 90;
 /** Shortens the interval when many plates move, as after a typed goal change. */
 const MAX_STAGGER_DURATION_MS = 450;
 
-export interface PlateTransition {
+interface PlateTransition {
   fromCount: number;
   toCount: number;
 }

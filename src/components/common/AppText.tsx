@@ -7,7 +7,6 @@ import type { TextOptions } from '../../theme/typography';
 export type TextTone =
   | 'text'
   | 'textSecondary'
-  | 'onPrimary'
   | 'accent'
   | 'streak'
   | 'record'
@@ -22,7 +21,7 @@ interface AppTextProps
   tone?: TextTone;
   /** Replaces `tone`, for a category or gradient colour. */
   color?: string;
-  align?: 'left' | 'center' | 'right';
+  align?: 'center';
 }
 
 /** Set size and weight through the props: in `style` they bypass font scaling and the font choice. */

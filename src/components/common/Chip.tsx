@@ -7,7 +7,7 @@ import { TAB_ROLE } from './tabRoles';
 interface ChipProps
   extends Omit<BadgeProps, 'isFilled'>, Omit<AppPressableProps, 'children'> {
   onPress: () => void;
-  role?: 'button' | 'tab' | 'radio' | 'checkbox';
+  role?: 'button' | 'tab' | 'radio';
   isSelected?: boolean;
 }
 
@@ -20,12 +20,12 @@ export function Chip({
   isSelected,
   ...pressableProps
 }: ChipProps): ReactElement {
-  const isCheckable = role === 'radio' || role === 'checkbox';
+  const isRadio = role === 'radio';
   return (
     <AppPressable
       role={role === 'tab' ? TAB_ROLE : role}
-      aria-checked={isCheckable ? isSelected : undefined}
-      aria-selected={isCheckable ? undefined : isSelected}
+      aria-checked={isRadio ? isSelected : undefined}
+      aria-selected={isRadio ? undefined : isSelected}
       hitSlop={getHitSlop(BADGE_HEIGHT)}
       {...pressableProps}
       onPress={() => onPress()}

@@ -14,8 +14,6 @@ interface ConfirmDialogProps extends ModalProps {
   title: string;
   message: string;
   confirmLabel: string;
-  /** The button that calls `onClose`. Defaults to "Cancel". */
-  cancelLabel?: string;
   isDestructive?: boolean;
   /** Must also hide the dialog: `onClose` is called only for a cancel. */
   onConfirm: () => void;
@@ -25,7 +23,6 @@ export function ConfirmDialog({
   title,
   message,
   confirmLabel,
-  cancelLabel,
   isDestructive = false,
   onConfirm,
   ...modalProps
@@ -49,7 +46,7 @@ export function ConfirmDialog({
         </ModalScrollView>
         <View style={styles.buttons}>
           <Button
-            label={cancelLabel ?? t('common.cancel')}
+            label={t('common.cancel')}
             variant="secondary"
             size="medium"
             onPress={modalProps.onClose}

@@ -11,7 +11,7 @@ import { HeroCard } from './HeroCard';
 interface EmptyStateProps {
   artwork: ReactNode;
   title: string;
-  message?: string;
+  message: string;
   action?: { label: string; icon?: LucideIcon; onPress: () => void };
   /** A small line under the action. */
   footnote?: string;
@@ -49,16 +49,16 @@ export function EmptyState({
         >
           {title}
         </AppText>
-        {message ? (
-          <AppText
-            weight="medium"
-            maxFontScale={1.6}
-            tone={secondaryTone}
-            align="center"
-          >
-            {message}
-          </AppText>
-        ) : null}
+
+        <AppText
+          weight="medium"
+          maxFontScale={1.6}
+          tone={secondaryTone}
+          align="center"
+        >
+          {message}
+        </AppText>
+
         {action && (
           <Button
             {...action}

@@ -10,7 +10,7 @@ import { Sheet } from './Sheet';
 
 interface Option<Value> extends Pick<
   ListRowContentProps,
-  'label' | 'icon' | 'description'
+  'label' | 'description'
 > {
   value: Value;
 }
@@ -23,7 +23,7 @@ interface OptionSheetProps<Value> extends ModalProps {
   onChange: (value: Value) => void;
 }
 
-export function OptionSheet<Value extends string | number | null>({
+export function OptionSheet<Value extends string | number>({
   options,
   value,
   onChange,
@@ -41,7 +41,7 @@ export function OptionSheet<Value extends string | number | null>({
       <DividedList role="radiogroup" aria-label={sheetProps.title}>
         {options.map(({ value: optionValue, ...contentProps }) => (
           <AppPressable
-            key={String(optionValue)}
+            key={optionValue}
             role="radio"
             aria-checked={optionValue === value}
             aria-label={contentProps.label}

@@ -4,10 +4,13 @@ import { AnimatedCircularProgress } from 'react-native-circular-progress';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useTheme } from '../../hooks/useTheme';
 import { durations } from '../../theme/motion';
-import { clampFraction, getProgressAccessibilityProps } from './progress';
+import { clampFraction } from './progress';
 import type { ProgressBarProps } from './ProgressBar';
 
-interface ProgressRingProps extends Omit<ProgressBarProps, 'height'> {
+interface ProgressRingProps extends Pick<
+  ProgressBarProps,
+  'fraction' | 'trackColor'
+> {
   /** The outer diameter. */
   size: number;
   strokeWidth: number;
@@ -15,24 +18,19 @@ interface ProgressRingProps extends Omit<ProgressBarProps, 'height'> {
   children?: ReactNode;
 }
 
+/** Decorative: the text in or beside it must state the progress. */
 export function ProgressRing({
   fraction,
   size,
   strokeWidth,
-  label,
-  color,
   trackColor,
-  style,
   children,
 }: ProgressRingProps): ReactElement {
   const { colors } = useTheme();
   const duration = useReducedMotion() ? 0 : durations.progress;
   const percentage = clampFraction(fraction) * 100;
   return (
-    <View
-      {...getProgressAccessibilityProps(label, fraction)}
-      style={[styles.ring, { width: size, height: size }, style]}
-    >
+    <View style={[styles.ring, { width: size, height: size }]}>
       {/* The library renders on every animation frame, so `children` stay outside it. */}
       <AnimatedCircularProgress
         size={size}
@@ -42,7 +40,7 @@ export function ProgressRing({
         duration={duration}
         rotation={0}
         lineCap="round"
-        tintColor={color ?? colors.accentFill}
+        tintColor={colors.accentFill}
         backgroundColor={trackColor ?? colors.track}
         style={StyleSheet.absoluteFill}
       />

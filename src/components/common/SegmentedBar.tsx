@@ -7,9 +7,9 @@ import { ProgressBar, type ProgressBarProps } from './ProgressBar';
 /** Gaps narrow as segments are added, so that 50 segments stay visible on a small phone. */
 const MAX_TOTAL_GAP_WIDTH = 56;
 
-interface SegmentedBarProps extends Omit<
+interface SegmentedBarProps extends Pick<
   ProgressBarProps,
-  'fraction' | 'color'
+  'label' | 'trackColor' | 'height'
 > {
   segments: readonly Pick<ProgressBarProps, 'fraction' | 'color'>[];
 }
@@ -19,7 +19,6 @@ export function SegmentedBar({
   label,
   trackColor,
   height = 10,
-  style,
 }: SegmentedBarProps): ReactElement {
   const fractionSum = segments.reduce(
     (sum, segment) => sum + clampFraction(segment.fraction),
@@ -29,7 +28,7 @@ export function SegmentedBar({
   return (
     <View
       {...getProgressAccessibilityProps(label, fractionSum / segments.length)}
-      style={[styles.bar, { gap }, style]}
+      style={[styles.bar, { gap }]}
     >
       {segments.map(({ fraction, color }, index) => (
         <ProgressBar

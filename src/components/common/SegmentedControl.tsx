@@ -19,7 +19,6 @@ interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
-  isDisabled?: boolean;
 }
 
 /** Segments have the role `radio`. They wrap onto further rows, so that no label is truncated. */
@@ -28,7 +27,6 @@ export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
-  isDisabled,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
   const { isLargeText, isNarrow } = useLayout();
@@ -49,7 +47,6 @@ export function SegmentedControl<Value extends string | number>({
             key={option.value}
             role="radio"
             aria-checked={isSelected}
-            isDisabled={isDisabled}
             hitSlop={HIT_SLOP}
             onPress={() => onChange(option.value)}
             style={[styles.segment, hasTwoColumns && styles.halfWidth]}

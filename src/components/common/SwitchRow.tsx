@@ -9,14 +9,12 @@ interface SwitchRowProps extends Pick<
 > {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
-  isDisabled?: boolean;
 }
 
 /** The whole row is the switch. */
 export function SwitchRow({
   isOn,
   onChange,
-  isDisabled,
   ...contentProps
 }: SwitchRowProps): ReactElement {
   return (
@@ -25,7 +23,6 @@ export function SwitchRow({
       aria-checked={isOn}
       aria-label={contentProps.label}
       accessibilityHint={contentProps.description}
-      isDisabled={isDisabled}
       onPress={() => onChange(!isOn)}
     >
       <ListRowContent

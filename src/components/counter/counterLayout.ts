@@ -6,7 +6,7 @@ export interface TouchPoint {
   y: number;
 }
 
-export interface CounterLayout {
+interface CounterLayout {
   /** On a phone in landscape, the ring is beside the other content instead of between it. */
   isRow: boolean;
   bannerHeight: number;

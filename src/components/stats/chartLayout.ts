@@ -25,7 +25,7 @@ interface HorizontalSpan {
   width: number;
 }
 
-export interface BarFrame extends HorizontalSpan {
+interface BarFrame extends HorizontalSpan {
   bar: ChartBar;
   height: number;
 }

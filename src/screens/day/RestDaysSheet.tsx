@@ -22,8 +22,7 @@ import { applyDatePress, type DateSelection } from './dateSelection';
 export function RestDaysSheet({
   isVisible,
   onClose,
-  onClosed,
-}: ModalProps): ReactElement {
+}: Omit<ModalProps, 'onClosed'>): ReactElement {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatters();
   const { deviceLocale } = useServices();
@@ -78,7 +77,6 @@ export function RestDaysSheet({
     <Sheet
       isVisible={isVisible}
       onClose={handleClose}
-      onClosed={onClosed}
       title={t('day.restDays.title')}
       accessory={
         <Badge

@@ -36,7 +36,6 @@ export function ReminderGroup(): ReactElement {
           label={t('reminder.time')}
           options={REMINDER_HOURS.map(value => ({
             value,
-            // Spanish formats an hour as a bare number, so its string adds the minutes.
             label: formatHour(value),
           }))}
           value={settings.reminderHour}

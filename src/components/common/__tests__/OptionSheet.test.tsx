@@ -3,7 +3,7 @@ import { renderComponent } from '../../../test-utils/renderComponent';
 import { OptionSheet } from '../OptionSheet';
 
 const OPTIONS = [
-  { value: null, label: 'Off' },
+  { value: 0, label: 'Off' },
   { value: 30, label: '30 s' },
 ];
 
@@ -14,7 +14,7 @@ function renderOptionSheet() {
       isVisible
       title="Rest timer"
       options={OPTIONS}
-      value={null}
+      value={0}
       {...handlers}
     />,
   );
