@@ -7,6 +7,7 @@ export const COUNT_GESTURES = ['doubleTap', 'singleTouch'] as const;
 /** 0 turns the rest timer off. */
 export const REST_TIMER_SECONDS = [0, 30, 60, 90, 120, 180] as const;
 
+export type ThemePreference = (typeof THEME_PREFERENCES)[number];
 export type CountGesture = (typeof COUNT_GESTURES)[number];
 
 export interface Settings {
@@ -16,7 +17,7 @@ export interface Settings {
   haptics: boolean;
   countGesture: CountGesture;
   restTimerSeconds: (typeof REST_TIMER_SECONDS)[number];
-  theme: (typeof THEME_PREFERENCES)[number];
+  theme: ThemePreference;
   language: Language | 'system';
   /** Only detects a keychain item lost in a device transfer. The item itself turns the lock on. */
   lockOn: boolean;

@@ -7,10 +7,11 @@ import {
   type FakeServices,
 } from '../../dev/fakes/createFakeServices';
 import type { Language } from '../domain/language';
+import type { ThemePreference } from '../domain/settings';
 import { ServicesContext } from '../hooks/useServices';
 import { createI18n } from '../i18n/createI18n';
 import { TranslationProvider } from '../i18n/TranslationProvider';
-import { ThemeProvider, type ThemePreference } from '../theme/ThemeProvider';
+import { ThemeProvider } from '../theme/ThemeProvider';
 
 interface RenderComponentOptions {
   services?: FakeServices;

@@ -1,9 +1,8 @@
 import { createContext, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
+import type { ThemePreference } from '../domain/settings';
 import { ReducedMotionProvider } from './ReducedMotionProvider';
 import { darkTheme, lightTheme } from './themes';
-
-export type ThemePreference = 'system' | 'light' | 'dark';
 
 export const ThemeContext = createContext(darkTheme);
 

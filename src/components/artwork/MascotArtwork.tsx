@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
+import type { MascotStage } from '../../domain/rewards/mascot';
 import { Artwork } from './Artwork';
 
 interface MascotArtworkProps {
-  stage: 1 | 2 | 3 | 4 | 5;
+  stage: MascotStage;
   size: number;
 }
 

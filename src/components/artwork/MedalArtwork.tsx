@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
+import type { Medal } from '../../domain/rewards/reward';
 import { Artwork } from './Artwork';
 import type { ArtworkName } from './renderArtwork';
 
 interface MedalArtworkProps {
-  family: 'streak' | 'totalReps' | 'activeDays' | 'checkIns' | 'collection';
+  family: Medal['family'];
   /** Only `streak` has a platinum medal; other families draw it as gold. */
-  tier: 'bronze' | 'silver' | 'gold' | 'platinum' | 'locked';
+  tier: Medal['tier'] | 'locked';
   size: number;
 }
 

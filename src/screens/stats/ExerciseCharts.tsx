@@ -1,10 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/common/AppText';
 import { BarChart } from '../../components/stats/BarChart';
 import { ChartCard } from '../../components/stats/ChartCard';
+import { ManualAmountNote } from '../../components/stats/ManualAmountNote';
 import type { ExerciseMode } from '../../domain/exercise';
-import { sumValues } from '../../domain/numbers';
 import type { ExerciseStats } from '../../domain/statistics/exerciseStats';
 import { findPeakIndex } from '../../domain/statistics/histogram';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -35,7 +34,6 @@ export const ExerciseCharts = memo(function ExerciseChartCards({
   );
   const peakHour = findPeakIndex(stats.repsByHour);
   const peakWeekdayIndex = findPeakIndex(weekdayBars.map(bar => bar.value));
-  const manualReps = stats.totalReps - sumValues(stats.repsByHour);
 
   return (
     <>
@@ -47,13 +45,11 @@ export const ExerciseCharts = memo(function ExerciseChartCards({
             : t('stats.peakHour', { hour: hourBars[peakHour]?.title })
         }
       >
-        {manualReps > 0 && (
-          <AppText variant="caption" tone="textSecondary">
-            {t('stats.manualAmount', {
-              amount: formatAmount(t, mode, manualReps),
-            })}
-          </AppText>
-        )}
+        <ManualAmountNote
+          totalReps={stats.totalReps}
+          repsByHour={stats.repsByHour}
+          mode={mode}
+        />
         <BarChart
           label={t('stats.timeOfDay')}
           bars={hourBars}

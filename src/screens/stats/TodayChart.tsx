@@ -1,14 +1,12 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/common/AppText';
 import { BarChart } from '../../components/stats/BarChart';
+import { ManualAmountNote } from '../../components/stats/ManualAmountNote';
 import { getLocalTime } from '../../domain/localTime';
-import { sumValues } from '../../domain/numbers';
 import { findPeakIndex } from '../../domain/statistics/histogram';
 import type { OverallStats } from '../../domain/statistics/overallStats';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useServices';
-import { formatAmount } from '../../i18n/formatAmounts';
 import { useOpenDaySheet } from '../day/DaySheetProvider';
 import { createHourBars } from './chartBars';
 
@@ -28,16 +26,13 @@ export function TodayChart({
     () => createHourBars(repsByHour, { t, formatters, mode }),
     [formatters, mode, repsByHour, t],
   );
-  const manualReps = totalReps - sumValues(repsByHour);
   return (
     <>
-      {manualReps > 0 && (
-        <AppText variant="caption" tone="textSecondary">
-          {t('stats.manualAmount', {
-            amount: formatAmount(t, mode, manualReps),
-          })}
-        </AppText>
-      )}
+      <ManualAmountNote
+        totalReps={totalReps}
+        repsByHour={repsByHour}
+        mode={mode}
+      />
       <BarChart
         label={t(`stats.trend.${mode}.hour`)}
         bars={bars}
