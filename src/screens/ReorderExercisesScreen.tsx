@@ -30,7 +30,7 @@ export function ReorderExercisesScreen({
 }: RootScreenProps<'ReorderExercises'>): ReactElement {
   const { t } = useTranslation();
   const { exerciseStore } = useStores();
-  const getExercise = useExerciseResolver();
+  const resolveExercise = useExerciseResolver();
   const rowHeight = useLayout().isLargeText ? 112 : 74;
   const exerciseIds = useActiveGoals().map(goal => goal.exerciseId);
   const [drag, setDrag] = useState<{
@@ -50,7 +50,7 @@ export function ReorderExercisesScreen({
     setDrag(null);
     setAnnouncement(
       t('home.reorder.moved', {
-        name: getExercise(exerciseId).name,
+        name: resolveExercise(exerciseId).name,
         position: targetIndex + 1,
         total: exerciseIds.length,
       }),
@@ -69,7 +69,7 @@ export function ReorderExercisesScreen({
           {exerciseIds.map((exerciseId, index) => (
             <ReorderRow
               key={exerciseId}
-              exercise={getExercise(exerciseId)}
+              exercise={resolveExercise(exerciseId)}
               index={index}
               displayedIndex={displayedIds.indexOf(exerciseId)}
               lastIndex={exerciseIds.length - 1}

@@ -13,7 +13,7 @@ interface TouchEffectLayerProps {
   effectId: TouchEffectId;
 }
 
-function TouchEffectOverlay({
+function TouchEffectLayerView({
   ref,
   effectId,
 }: TouchEffectLayerProps): ReactElement {
@@ -39,7 +39,7 @@ function TouchEffectOverlay({
  * Fills its parent and clips the effects to it. Neither `playEffect` nor a
  * render of the parent renders anything here.
  */
-export const TouchEffectLayer = memo(TouchEffectOverlay);
+export const TouchEffectLayer = memo(TouchEffectLayerView);
 
 const styles = StyleSheet.create({
   layer: { overflow: 'hidden', pointerEvents: 'none' },

@@ -18,7 +18,7 @@ function formatTransform(pose: ParticlePose, particleSize: number): string {
   return `translate(${x} ${y}) rotate(${rotation}) scale(${scaleX * sizeRatio} ${scaleY * sizeRatio})`;
 }
 
-function TouchEffectStill({
+function TouchEffectThumbnailView({
   effectId,
   size,
 }: TouchEffectThumbnailProps): ReactElement {
@@ -40,4 +40,4 @@ function TouchEffectStill({
 }
 
 /** A decorative still of the effect in mid-animation, fitted to a square. */
-export const TouchEffectThumbnail = memo(TouchEffectStill);
+export const TouchEffectThumbnail = memo(TouchEffectThumbnailView);

@@ -43,7 +43,7 @@ export function AnimatedFigure({
 
   return (
     <View
-      style={styles.stage}
+      style={styles.container}
       onLayout={event => setLayout(event.nativeEvent.layout)}
       testID="figure-stage"
     >
@@ -60,5 +60,5 @@ export function AnimatedFigure({
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1 },
+  container: { flex: 1 },
 });

@@ -18,11 +18,11 @@ export const ExerciseThumbnail = memo(function ExerciseThumbnailView({
   category,
   size,
 }: ExerciseThumbnailProps): ReactElement | null {
-  const isReady = useDeferredMount();
+  const isPictureMounted = useDeferredMount();
   if (!findDemonstration(exerciseId)) {
     return null;
   }
-  const picture = isReady && findThumbnail(exerciseId, category);
+  const picture = isPictureMounted && findThumbnail(exerciseId, category);
   return (
     <View aria-hidden style={{ width: size, height: size }}>
       {picture && <FigurePicture picture={picture} />}

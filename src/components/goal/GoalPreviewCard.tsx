@@ -34,7 +34,7 @@ export function GoalPreviewCard({
   const { targetFontSize, barbellWidth } = isCompact
     ? COMPACT_METRICS
     : REGULAR_METRICS;
-  const isBarbellReady = useDeferredMount();
+  const isBarbellMounted = useDeferredMount();
   const dailyTarget = getDailyTarget(goal);
   return (
     <HeroCard style={[styles.card, isCompactLandscape && styles.row]}>
@@ -58,7 +58,7 @@ export function GoalPreviewCard({
         </AppText>
       </View>
       <View style={[styles.barbell, { width: barbellWidth }]}>
-        {isBarbellReady && (
+        {isBarbellMounted && (
           <Barbell
             plateThemeId={plateThemeId}
             setCount={goal.setsPerDay}

@@ -9,7 +9,7 @@ interface AccessibleBarsProps {
 }
 
 /** One invisible column per bar, which a screen reader reads and activates. */
-export const AccessibleBars = memo(function AccessibleBarColumns({
+export const AccessibleBars = memo(function AccessibleBarsView({
   bars,
   onSelect,
 }: AccessibleBarsProps): ReactElement {

@@ -42,9 +42,9 @@ export interface FigureAnimation {
 
 /** Playback blends frames linearly, which parts the joints by under 1 cm at this spacing. */
 const CENTIMETRES_PER_FRAME = 10;
-const MINIMUM_FRAME_COUNT = 2;
-const MINIMUM_ARC_FRAME_COUNT = 6;
-const MAXIMUM_FRAME_COUNT = 12;
+const MIN_FRAME_COUNT = 2;
+const MIN_ARC_FRAME_COUNT = 6;
+const MAX_FRAME_COUNT = 12;
 // Either amount of work takes about 10 ms without a JIT.
 const FRAMES_PER_SLICE = 16;
 const TRANSFORMS_PER_SLICE = 800;
@@ -58,10 +58,8 @@ function countFrames({ from, to, arc, durationMs }: Transition): number {
   );
   return clampNumber(
     Math.ceil(Math.max(...distances) / CENTIMETRES_PER_FRAME) + 1,
-    Object.values(arc).some(Boolean)
-      ? MINIMUM_ARC_FRAME_COUNT
-      : MINIMUM_FRAME_COUNT,
-    MAXIMUM_FRAME_COUNT,
+    Object.values(arc).some(Boolean) ? MIN_ARC_FRAME_COUNT : MIN_FRAME_COUNT,
+    MAX_FRAME_COUNT,
   );
 }
 

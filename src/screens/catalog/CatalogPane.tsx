@@ -38,7 +38,7 @@ export function CatalogPane({
   // The field and the tabs render first, and the rows follow in an interruptible render.
   const listQuery = useDeferredValue(query.trim());
   const listCategory = useDeferredValue(category);
-  const areResultsReady = useDeferredMount();
+  const areResultsMounted = useDeferredMount();
 
   const handleSelectCategory = useCallback((nextCategory: ExerciseCategory) => {
     setCategory(nextCategory);
@@ -68,7 +68,7 @@ export function CatalogPane({
         selectedCategory={query.trim() === '' ? category : undefined}
         onSelect={handleSelectCategory}
       />
-      {areResultsReady && (
+      {areResultsMounted && (
         <CatalogResults
           query={listQuery}
           category={listCategory}

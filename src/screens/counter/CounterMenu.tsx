@@ -22,22 +22,22 @@ export function CounterMenu({ exercise }: CounterMenuProps): ReactElement {
     useStores().settingsStore,
     state => state.settings,
   );
-  const [openSheet, setOpenSheet] = useState<
+  const [visibleSheet, setVisibleSheet] = useState<
     'menu' | 'countGesture' | 'restTimer' | null
   >(null);
-  const handleClose = (): void => setOpenSheet(null);
+  const handleClose = (): void => setVisibleSheet(null);
 
   const countGestureItem: MenuItem = {
     label: t('counter.countWith'),
     value: t(`counter.gestures.${countGesture}.name`),
     icon: Pointer,
-    onPress: () => setOpenSheet('countGesture'),
+    onPress: () => setVisibleSheet('countGesture'),
   };
   const restTimerItem: MenuItem = {
     label: t('counter.restTimer'),
     value: formatRestTimerSetting(t, restTimerSeconds),
     icon: Hourglass,
-    onPress: () => setOpenSheet('restTimer'),
+    onPress: () => setVisibleSheet('restTimer'),
   };
 
   return (
@@ -45,7 +45,7 @@ export function CounterMenu({ exercise }: CounterMenuProps): ReactElement {
       <IconButton
         icon={Ellipsis}
         label={t('common.moreOptions')}
-        onPress={() => setOpenSheet('menu')}
+        onPress={() => setVisibleSheet('menu')}
       />
       <ExerciseMenu
         exercise={exercise}
@@ -54,15 +54,15 @@ export function CounterMenu({ exercise }: CounterMenuProps): ReactElement {
             ? [countGestureItem, restTimerItem]
             : [restTimerItem]
         }
-        isVisible={openSheet === 'menu'}
+        isVisible={visibleSheet === 'menu'}
         onClose={handleClose}
       />
       <CountGestureSheet
-        isVisible={openSheet === 'countGesture'}
+        isVisible={visibleSheet === 'countGesture'}
         onClose={handleClose}
       />
       <RestTimerSheet
-        isVisible={openSheet === 'restTimer'}
+        isVisible={visibleSheet === 'restTimer'}
         onClose={handleClose}
       />
     </>

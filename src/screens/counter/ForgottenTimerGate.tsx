@@ -9,7 +9,7 @@ import { useStoreValue } from '../../hooks/useStoreValue';
 import { useTimeout } from '../../hooks/useTimeout';
 
 /** iOS refuses to present a modal while another is being dismissed, and nothing retries it. */
-const MODAL_HANDOVER_DELAY_MS = 500;
+const MODAL_DISMISS_DELAY_MS = 500;
 
 interface ForgottenTimerGateProps {
   children: ReactNode;
@@ -20,32 +20,32 @@ export function ForgottenTimerGate({
   children,
 }: ForgottenTimerGateProps): ReactElement {
   const { timerStore } = useStores();
-  const getExercise = useExerciseResolver();
+  const resolveExercise = useExerciseResolver();
   const forgottenTimer = useStoreValue(
     timerStore,
     state => state.forgottenTimer,
   );
   const goal = useActiveGoal(forgottenTimer?.exerciseId);
   const areModalsHidden = useContext(ModalsHiddenContext);
-  const hasQuestion = forgottenTimer !== null;
-  const [hasQuestionAfterDelay, setHasQuestionAfterDelay] = useState(false);
+  const hasPrompt = forgottenTimer !== null;
+  const [hasPromptAfterDelay, setHasPromptAfterDelay] = useState(false);
 
   useTimeout(
-    () => setHasQuestionAfterDelay(hasQuestion),
-    MODAL_HANDOVER_DELAY_MS,
-    hasQuestion,
+    () => setHasPromptAfterDelay(hasPrompt),
+    MODAL_DISMISS_DELAY_MS,
+    hasPrompt,
   );
 
   return (
     <>
       <ModalsHiddenContext
-        value={areModalsHidden || hasQuestion || hasQuestionAfterDelay}
+        value={areModalsHidden || hasPrompt || hasPromptAfterDelay}
       >
         {children}
       </ModalsHiddenContext>
-      {hasQuestion && hasQuestionAfterDelay && (
+      {hasPrompt && hasPromptAfterDelay && (
         <ForgottenTimerSheet
-          exerciseName={getExercise(forgottenTimer.exerciseId).name}
+          exerciseName={resolveExercise(forgottenTimer.exerciseId).name}
           uncreditedMinutes={forgottenTimer.uncreditedMinutes}
           suggestedMinutes={Math.min(
             forgottenTimer.uncreditedMinutes,

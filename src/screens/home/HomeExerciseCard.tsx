@@ -20,7 +20,7 @@ interface HomeExerciseCardProps {
 }
 
 /** Each card selects its own count, so that a rep or a tick renders one card. */
-export const HomeExerciseCard = memo(function HomeExerciseCardContent({
+export const HomeExerciseCard = memo(function HomeExerciseCardView({
   goal,
   isDue,
   isSelected,

@@ -8,7 +8,7 @@ import { useStoreValue } from '../../hooks/useStoreValue';
 
 export function TodaySummary(): ReactElement {
   const { activityStore, exerciseStore } = useStores();
-  const getExercise = useExerciseResolver();
+  const resolveExercise = useExerciseResolver();
   const today = useStoreValue(activityStore, state => state.today);
   const exerciseOrder = useStoreValue(
     exerciseStore,
@@ -27,12 +27,12 @@ export function TodaySummary(): ReactElement {
   }
 
   const timedMinutes = today.summary
-    .filter(({ exerciseId }) => getExercise(exerciseId).mode === 'timed')
+    .filter(({ exerciseId }) => resolveExercise(exerciseId).mode === 'timed')
     .reduce((sum, { reps }) => sum + reps, 0);
   return (
     <DailyGoalCard
       progress={progress}
-      getCategory={exerciseId => getExercise(exerciseId).category}
+      getCategory={exerciseId => resolveExercise(exerciseId).category}
       reps={today.totalReps - timedMinutes}
       timedMinutes={timedMinutes}
     />

@@ -30,7 +30,7 @@ interface ExerciseCalendarProps {
   firstDate: LocalDate;
 }
 
-export const ExerciseCalendar = memo(function ExerciseCalendarCard({
+export const ExerciseCalendar = memo(function ExerciseCalendarView({
   exerciseId,
   firstDate,
 }: ExerciseCalendarProps): ReactElement {

@@ -18,7 +18,7 @@ interface ExerciseChartsProps {
   mode: ExerciseMode;
 }
 
-export const ExerciseCharts = memo(function ExerciseChartCards({
+export const ExerciseCharts = memo(function ExerciseChartsView({
   stats,
   mode,
 }: ExerciseChartsProps): ReactElement {

@@ -27,12 +27,12 @@ type LocatedMeasurement = Measurement & Pick<Sample, 'location'>;
 
 const INTERVALS_PER_TRANSITION = 32;
 // Tolerances, in centimetres.
-const MAXIMUM_PENETRATION = 1.5;
-const MAXIMUM_SUPPORT_GAP = 1.5;
-const MAXIMUM_REACH_ERROR = 0.5;
-const MAXIMUM_SLIDE = 1.5;
-const MAXIMUM_JOINT_STEP = 14;
-const MAXIMUM_CONTACT_GAP = 0.2;
+const MAX_PENETRATION = 1.5;
+const MAX_SUPPORT_GAP = 1.5;
+const MAX_REACH_ERROR = 0.5;
+const MAX_SLIDE = 1.5;
+const MAX_JOINT_STEP = 14;
+const MAX_CONTACT_GAP = 0.2;
 
 function sampleMovement(demonstration: Demonstration): Sample[] {
   return listTransitions(demonstration).flatMap(transition => {
@@ -57,7 +57,7 @@ function measurePose(
         check: 'penetration',
         subject: name,
         value: clearance,
-        range: [-MAXIMUM_PENETRATION, Infinity],
+        range: [-MAX_PENETRATION, Infinity],
       }),
     ),
     ...measureJointAngles(skeleton),
@@ -66,7 +66,7 @@ function measurePose(
         check: 'reach',
         subject: name,
         value: skeleton.limbs[name].reachError,
-        range: [0, MAXIMUM_REACH_ERROR],
+        range: [0, MAX_REACH_ERROR],
       },
       {
         check: 'discontinuity',
@@ -75,7 +75,7 @@ function measurePose(
           previous.joints[middleJoint].position,
           skeleton.joints[middleJoint].position,
         ),
-        range: [0, MAXIMUM_JOINT_STEP],
+        range: [0, MAX_JOINT_STEP],
       },
     ]),
   ];
@@ -91,7 +91,7 @@ function measureSliding(
     LIMBS.flatMap(({ name, isArm, endJoint }): LocatedMeasurement[] => {
       const { position } = skeleton.joints[isArm ? endJoint : name];
       const gap = getClearance(solids, position) - CONTACT_RADIUS;
-      if (gap > MAXIMUM_CONTACT_GAP) {
+      if (gap > MAX_CONTACT_GAP) {
         origins.delete(name);
         return [];
       }
@@ -102,7 +102,7 @@ function measureSliding(
           check: 'sliding',
           subject: name,
           value: Math.hypot(position[0] - origin[0], position[2] - origin[2]),
-          range: [0, MAXIMUM_SLIDE],
+          range: [0, MAX_SLIDE],
           location,
         },
       ];
@@ -123,7 +123,7 @@ function measureSupport(
     check: 'support',
     subject: 'body',
     value: Math.min(...gaps),
-    range: [-Infinity, MAXIMUM_SUPPORT_GAP],
+    range: [-Infinity, MAX_SUPPORT_GAP],
     location: 'its lowest',
   };
 }

@@ -33,7 +33,7 @@ const LEG_LIMITS: LimbLimits = {
   end: { check: 'ankleLimit', range: [-85, 45] },
 };
 /** Flexion is ill-defined for a bone that points mostly sideways. */
-const MAXIMUM_SIDEWAYS_COMPONENT = 0.6;
+const MAX_SIDEWAYS_COMPONENT = 0.6;
 
 function measureLimb(skeleton: Skeleton, limb: Limb): Measurement[] {
   const { root, angles } = skeleton.limbs[limb.name];
@@ -43,7 +43,7 @@ function measureLimb(skeleton: Skeleton, limb: Limb): Measurement[] {
     root.basis.up,
   );
   const rootFlexion =
-    Math.abs(right) > MAXIMUM_SIDEWAYS_COMPONENT
+    Math.abs(right) > MAX_SIDEWAYS_COMPONENT
       ? 0
       : wrapAngle(getAngle(up, -forward), MIDDLE_ROOT_FLEXION);
   return [

@@ -11,7 +11,7 @@ export interface Section {
 }
 
 /** From the front, the thighs must fit side by side within the pelvis. */
-const MAXIMUM_FRONT_HALF_WIDTH = 8.5;
+const MAX_FRONT_HALF_WIDTH = 8.5;
 const CONTOUR_WIDTH = 0.7;
 const ROUND_CAP = [45, 0, -45].map(getDirection);
 /** Its extra points keep the curve from bulging where it leaves the edge. */
@@ -26,7 +26,7 @@ export function getLimbSections(
   return rows.map(row => {
     const x = row[0] * length;
     if (profileSign === 0) {
-      const radius = Math.min((row[1] + row[2]) / 2, MAXIMUM_FRONT_HALF_WIDTH);
+      const radius = Math.min((row[1] + row[2]) / 2, MAX_FRONT_HALF_WIDTH);
       return { x, upper: radius, lower: radius };
     }
     return profileSign > 0

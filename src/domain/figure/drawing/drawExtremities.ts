@@ -22,14 +22,14 @@ import {
   type Sprite,
 } from './sprite';
 
-const MINIMUM_FORESHORTENING = 0.5;
+const MIN_FORESHORTENING = 0.5;
 /** A foot is drawn in profile when its sideways axis points this much at the viewer. */
 const FOOT_PROFILE_THRESHOLD = 0.45;
 const FRONT_FOOT_HEIGHT = 8;
 const ANKLE_TO_TOES: Vector = [15, -8, 0];
 const TOE_LENGTH = 5;
 /** Past this pitch the toes lie pointed instead of tucked under. */
-const MINIMUM_TUCKED_PITCH = -115;
+const MIN_TUCKED_PITCH = -115;
 
 function paintOutlines(
   scene: Scene,
@@ -50,7 +50,7 @@ function drawProfile(
   limb: Limb,
   joint: Joint,
   outlines: PaintedOutlines,
-  { scale = 1, minimumLength = MINIMUM_FORESHORTENING } = {},
+  { scale = 1, minimumLength = MIN_FORESHORTENING } = {},
 ): Sprite {
   const forward = projectVector(scene, joint.basis.forward);
   const angle = getAngle(forward[0], forward[1]);
@@ -85,7 +85,7 @@ export function drawHand(scene: Scene, skeleton: Skeleton, arm: Limb): Sprite {
 function bendToes(scene: Scene, ball: Joint): Joint {
   const pitch = getAngle(ball.basis.up[1], ball.basis.forward[1]);
   const gap = getClearance(scene.solids, ball.position) - CONTACT_RADIUS;
-  if (gap >= TOE_LENGTH || pitch < MINIMUM_TUCKED_PITCH) {
+  if (gap >= TOE_LENGTH || pitch < MIN_TUCKED_PITCH) {
     return ball;
   }
   const lowestPitch = -getArcsine(clampNumber(gap / TOE_LENGTH, 0, 1));

@@ -30,7 +30,7 @@ const AZIMUTH_STEP = 30;
 /** Overlaps the next segment, so that a bend opens no gap. */
 const CAP_LENGTH = 7;
 /** Degrees out of the picture plane. */
-const MAXIMUM_FLAT_TILT = 23;
+const MAX_FLAT_TILT = 23;
 /** A foreshortened segment has one picture per step of tilt and of azimuth. */
 const SILHOUETTE_STEP = 15;
 
@@ -130,7 +130,7 @@ function drawSegment(scene: Scene, bone: Bone, index: number): Sprite {
     facing: getCrossComponent(forward, span.angle),
   };
   const tilt = getArcsine(projectVector(scene, bone.basis.up)[2]);
-  return Math.abs(tilt) < MAXIMUM_FLAT_TILT
+  return Math.abs(tilt) < MAX_FLAT_TILT
     ? drawFlatSegment(segment, index > 1)
     : drawForeshortenedSegment(segment, tilt, forward[2]);
 }

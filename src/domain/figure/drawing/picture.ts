@@ -17,7 +17,7 @@ export interface Picture {
 }
 
 /** Covers strokes, and the bulge of a curve beyond its points. */
-const MINIMUM_PADDING = 2;
+const MIN_PADDING = 2;
 
 function createPath(shape: Shape): PicturePath {
   const { outline, color, strokeWidth, isOpen, opacity } = shape;
@@ -51,7 +51,7 @@ export function createPicture(shapes: readonly Shape[]): Picture {
     }
   }
   const padding =
-    MINIMUM_PADDING +
+    MIN_PADDING +
     Math.max(...shapes.map(shape => (shape.strokeWidth ?? 0) / 2));
   const points = shapes.flatMap(shape => shape.outline);
   return { paths, bounds: getBounds(points, padding) };

@@ -34,7 +34,7 @@ export interface Sprite {
   createShapes: () => Shape[];
 }
 
-const MINIMUM_SCALE = 0.02;
+const MIN_SCALE = 0.02;
 
 export function createTransform(
   position: Vector,
@@ -46,8 +46,8 @@ export function createTransform(
     x: position[0],
     y: position[1],
     angle,
-    scaleX: Math.max(scaleX, MINIMUM_SCALE),
-    scaleY: Math.max(scaleY, MINIMUM_SCALE),
+    scaleX: Math.max(scaleX, MIN_SCALE),
+    scaleY: Math.max(scaleY, MIN_SCALE),
   };
 }
 

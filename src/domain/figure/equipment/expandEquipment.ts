@@ -16,8 +16,8 @@ import { createBlock, expandFurniture } from './furniture';
 
 const GROUND_MARGIN = 20;
 const BODY_HALF_WIDTH = 12;
-const MAXIMUM_GROUNDED_JOINT_HEIGHT = 22;
-const MAXIMUM_BASE_HEIGHT = 6;
+const MAX_GROUNDED_JOINT_HEIGHT = 22;
+const MAX_BASE_HEIGHT = 6;
 const RECTANGLE_CORNERS = [
   [-0.5, -0.5],
   [0.5, -0.5],
@@ -69,7 +69,7 @@ function listGroundedPoints({ pose, joints }: Skeleton): Vector[] {
   const hipZ = joints.hip.position[2];
   const getPoint = (name: JointName, isFreeArm = false): Vector => {
     const [x, y, z] = joints[name].position;
-    const canOverhang = isFreeArm || y > MAXIMUM_GROUNDED_JOINT_HEIGHT;
+    const canOverhang = isFreeArm || y > MAX_GROUNDED_JOINT_HEIGHT;
     return [
       x,
       y,
@@ -94,7 +94,7 @@ function listBasePoints(item: DrawableItem): Vector[] {
   ];
   return anchors
     .flatMap(anchor => (isJointAnchor(anchor) ? [] : [convertToVector(anchor)]))
-    .filter(point => point[1] <= MAXIMUM_BASE_HEIGHT);
+    .filter(point => point[1] <= MAX_BASE_HEIGHT);
 }
 
 function createGround(points: readonly Vector[], isMat: boolean): Polygon {

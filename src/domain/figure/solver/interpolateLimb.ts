@@ -12,7 +12,7 @@ import type { Transition } from './transitions';
 type Angles = Required<LimbAngles>;
 
 /** A greater sweep is the step that closes a full circle, and takes the short way. */
-const MAXIMUM_SWEEP = 265;
+const MAX_SWEEP = 265;
 
 function getAngleDifference(first: Angles, second: Angles): number {
   return (
@@ -89,7 +89,7 @@ export function interpolateLimb(
   const start = getAngles(limb, from, to);
   const end = getAngles(limb, to, from);
   const endAngle =
-    Math.abs(end.angle - start.angle) > MAXIMUM_SWEEP
+    Math.abs(end.angle - start.angle) > MAX_SWEEP
       ? wrapAngle(end.angle, start.angle)
       : end.angle;
   return {
