@@ -21,18 +21,26 @@ export function TrainingDaysCard({
   onChange,
 }: TrainingDaysCardProps): ReactElement {
   const { t } = useTranslation();
-  const [isToggleRefused, setIsToggleRefused] = useState(false);
-  const errorMessage = isToggleRefused
+  // The error belongs to one value of `scheduledWeekdays`, which the parent can also replace.
+  const [weekdaysWithError, setWeekdaysWithError] =
+    useState<readonly Weekday[]>();
+  const errorMessage = weekdaysWithError
     ? t('goal.trainingDays.minimum')
     : undefined;
   const dayCount = scheduledWeekdays.length;
   useAnnouncement(errorMessage);
 
+  if (weekdaysWithError && weekdaysWithError !== scheduledWeekdays) {
+    setWeekdaysWithError(undefined);
+  }
+
   function handleToggle(weekday: Weekday): void {
     const nextWeekdays = scheduledWeekdays.includes(weekday)
       ? scheduledWeekdays.filter(scheduled => scheduled !== weekday)
       : [...scheduledWeekdays, weekday].sort((left, right) => left - right);
-    setIsToggleRefused(nextWeekdays.length === 0);
+    setWeekdaysWithError(
+      nextWeekdays.length === 0 ? scheduledWeekdays : undefined,
+    );
     if (nextWeekdays.length > 0) {
       onChange(nextWeekdays);
     }

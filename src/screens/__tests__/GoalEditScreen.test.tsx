@@ -118,6 +118,23 @@ describe('training days', () => {
     );
   });
 
+  it('clears the error when a schedule shortcut adds days', async () => {
+    await renderApp({
+      seedData: app => {
+        saveGoal(app, 'push-ups', { scheduledWeekdays: [5] });
+        saveGoal(app, 'squats', { scheduledWeekdays: [1, 3] });
+      },
+    });
+    await pressControl('Options for Push-ups');
+    await pressControl('Edit goal');
+    await pressControl('Friday', 'checkbox');
+    expect(screen.getByRole('alert')).toBeOnTheScreen();
+
+    await pressControl('Mon · Wed', 'radio');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
   it('starts on the first weekday of the region', async () => {
     const services = createFakeServices();
     services.deviceLocale.firstWeekday = 6;
