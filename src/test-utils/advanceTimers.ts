@@ -8,11 +8,12 @@ const FLUSH_STEP_COUNT = 3;
 
 /** Advances Jest's fake timers in steps, so that a timer which a render starts on the way also fires. */
 export async function advanceTimers(durationMs: number): Promise<void> {
-  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += STEP_MS) {
-    await act(() =>
-      jest.advanceTimersByTimeAsync(Math.min(STEP_MS, durationMs - elapsedMs)),
-    );
-  }
+  let remainingMs = durationMs;
+  do {
+    const stepMs = Math.min(STEP_MS, remainingMs);
+    await act(() => jest.advanceTimersByTimeAsync(stepMs));
+    remainingMs -= stepMs;
+  } while (remainingMs > 0);
 }
 
 /** Lets pending reads, ticks and sheet transitions finish. It does not move the `Clock`. */
