@@ -80,7 +80,7 @@ export function listExerciseResults(
       reps,
       dailyTarget: goal ? getDailyTarget(goal) : null,
       isDue: isGoalDue(goal, day.weekday),
-      isCompleted: isGoalCompleted(reps, goal),
+      isCompleted: isGoalCompleted(reps, revision),
     };
   });
 }

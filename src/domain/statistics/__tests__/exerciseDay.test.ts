@@ -73,6 +73,16 @@ describe('listExerciseResults', () => {
     ]);
   });
 
+  it('keeps an exercise completed when it is removed on the same date', () => {
+    const removedRecords = createTrainingRecords(
+      [createGoalRevision('a', '2027-03-01', { active: false })],
+      { '2027-03-01': { a: 20 } },
+    );
+    expect(
+      listExerciseResults(getTrainingDay(removedRecords, '2027-03-01'), []),
+    ).toMatchObject([{ isCompleted: true }]);
+  });
+
   it('leaves out a removed exercise without reps', () => {
     const results = listExerciseResults(
       getTrainingDay(records, '2027-03-05'),
