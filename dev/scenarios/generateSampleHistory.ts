@@ -1,7 +1,7 @@
 import { addDays } from '../../src/domain/localDate';
 import { getLocalTime } from '../../src/domain/localTime';
 import type { StorageEntries } from '../../src/storage/keys';
-import { HistoryBuilder, type HistoryOptions } from './historyBuilder';
+import { HistoryBuilder, type HistoryOptions } from './HistoryBuilder';
 
 const PAST_DAY_COUNT = 117;
 const CHECK_IN_COUNT = 48;

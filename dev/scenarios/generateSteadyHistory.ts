@@ -1,7 +1,7 @@
 import { addDays, getMonthStart, listDates } from '../../src/domain/localDate';
 import { getLocalTime } from '../../src/domain/localTime';
 import type { StorageEntries } from '../../src/storage/keys';
-import { HistoryBuilder, type HistoryOptions } from './historyBuilder';
+import { HistoryBuilder, type HistoryOptions } from './HistoryBuilder';
 
 export const FIVE_YEARS_DAY_COUNT = 1_826;
 export const STEADY_EXERCISE_IDS = [

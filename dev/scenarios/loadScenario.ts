@@ -8,7 +8,7 @@ import {
   FIVE_YEARS_DAY_COUNT,
   generateSteadyHistory,
 } from './generateSteadyHistory';
-import type { HistoryOptions } from './historyBuilder';
+import type { HistoryOptions } from './HistoryBuilder';
 
 export const SCENARIO_NAMES = ['empty', 'sample', 'five-years'] as const;
 export type ScenarioName = (typeof SCENARIO_NAMES)[number];

@@ -2,7 +2,7 @@ import type { CDPSession, Locator, Page } from '@playwright/test';
 import { interpolateNumber } from '../../src/domain/numbers';
 
 /** Viewport coordinates in CSS pixels. */
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }

@@ -1,6 +1,6 @@
 import { isLocalDate, type LocalDate } from '../domain/localDate';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /** Stored in the primary instance, outside any format version. */
 export const ACTIVE_STORAGE_KEY = 'activeStorageName';

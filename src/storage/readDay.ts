@@ -20,7 +20,7 @@ import { daySummarySchema, eventChunkSchema, parseJson } from './schemas';
 /** A corrupted or missing chunk is `undefined`. */
 type ParsedChunks = (RepEvent[] | undefined)[];
 
-export interface DayQuery {
+interface DayQuery {
   localDate: LocalDate;
   /** Every stored chunk key of `localDate`. */
   chunkKeys: readonly string[];

@@ -10,7 +10,7 @@ import { splitIntoBatches } from './splitIntoBatches';
 
 const DOCUMENT_KEYS = DOCUMENT_NAMES.flatMap(listDocumentKeys);
 
-export interface ActiveStorage {
+interface ActiveStorage {
   storageName: StorageName;
   /** False when `activeStorageName` is missing or corrupted, and the name was inferred. */
   isNameStored: boolean;

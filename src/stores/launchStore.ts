@@ -15,7 +15,7 @@ import { createStorageStatusStore } from './storageStatusStore';
 import { subscribeToValue } from './subscribeToValue';
 import { createToastStore } from './toastStore';
 
-export type LaunchError = 'readFailed' | 'newerFormat';
+type LaunchError = 'readFailed' | 'newerFormat';
 
 /** Opens storage and owns the stores that are created from it. */
 interface LaunchState {

@@ -19,7 +19,7 @@ import type { StoreContext } from './storeContext';
 /** With more uncredited minutes than this, the timer may have been forgotten. */
 const MAX_UNCONFIRMED_MINUTES = 180;
 
-export interface ForgottenTimer {
+interface ForgottenTimer {
   exerciseId: string;
   uncreditedMinutes: number;
 }

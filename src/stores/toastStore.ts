@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export interface ToastAction {
+interface ToastAction {
   label: string;
   onPress: () => void;
 }

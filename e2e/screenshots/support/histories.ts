@@ -1,4 +1,4 @@
-import { HistoryBuilder } from '../../../dev/scenarios/historyBuilder';
+import { HistoryBuilder } from '../../../dev/scenarios/HistoryBuilder';
 import { getLocalTime } from '../../../src/domain/localTime';
 import type { StorageEntries } from '../../../src/storage/keys';
 
