@@ -74,6 +74,16 @@ export function createCounterSessionStore(
   subscribeToValue(store, state => state.openExerciseId !== null, syncSounds);
   subscribeToValue(clockStore, state => state.isForeground, syncSounds);
   subscribeToValue(settingsStore, state => state.settings.sound, syncSounds);
+  // With no Counter open, a release would cut off the gallery's preview of the selected sound.
+  subscribeToValue(
+    settingsStore,
+    state => state.settings.soundId,
+    () => {
+      if (store.getState().openExerciseId !== null) {
+        feedbackPlayer.loadSounds();
+      }
+    },
+  );
   subscribeToValue(
     store,
     state => state.isInUse,

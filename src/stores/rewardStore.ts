@@ -170,15 +170,5 @@ export function createRewardStore(
       });
     },
   );
-  // A celebration can select a sound while a Counter, which has loaded the previous one, is open.
-  subscribeToValue(
-    settingsStore,
-    state => state.settings.soundId,
-    () => {
-      if (counterSessionStore.getState().openExerciseId !== null) {
-        feedbackPlayer.loadSounds();
-      }
-    },
-  );
   return store;
 }
