@@ -1,3 +1,5 @@
+import { isIntegerInRange } from './numbers';
+
 /** Both bounds are inclusive. */
 export function assertIntegerInRange(
   parameterName: string,
@@ -5,7 +7,7 @@ export function assertIntegerInRange(
   minimum: number,
   maximum: number,
 ): void {
-  if (!Number.isInteger(value) || value < minimum || value > maximum) {
+  if (!isIntegerInRange(value, minimum, maximum)) {
     throw new RangeError(
       `${parameterName} must be an integer from ${minimum} to ${maximum}, received ${value}`,
     );

@@ -1,10 +1,8 @@
 import { getReps } from './daySummary';
 import { isGoalDue, listActiveGoals } from './goal';
+import { getMean, getWholePercentage } from './numbers';
 import { calculateSetProgress } from './setProgress';
 import type { TrainingDay } from './trainingDay';
-
-// Keeps a floating-point result such as 28.999… from rounding down to 28.
-const ROUNDING_TOLERANCE = 1e-9;
 
 interface ProgressSegment {
   exerciseId: string;
@@ -34,15 +32,11 @@ export function calculateDayProgress(
         goal,
       ).fraction,
     }));
-  const fractionSum = segments.reduce((sum, { fraction }) => sum + fraction, 0);
+  const fractions = segments.map(({ fraction }) => fraction);
   return {
     segments,
     percentage:
-      segments.length === 0
-        ? 0
-        : Math.floor(
-            (100 * fractionSum) / segments.length + ROUNDING_TOLERANCE,
-          ),
+      segments.length === 0 ? 0 : getWholePercentage(getMean(fractions)),
     completedCount: segments.filter(({ fraction }) => fraction === 1).length,
     dueCount: segments.length,
   };

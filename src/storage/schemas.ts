@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import type { DaySummary } from '../domain/daySummary';
 import { isLocalDate, type LocalDate } from '../domain/localDate';
+import { isIntegerInRange } from '../domain/numbers';
 import { MAX_DAILY_REPS, type RepEvent } from '../domain/repEvent';
 
 export const MAX_EVENTS_PER_CHUNK = 100;
@@ -24,15 +25,6 @@ const hourSchema = z.int().min(0).max(MAX_HOUR);
 
 function isStorableDate(value: unknown): boolean {
   return isLocalDate(value) && value >= MIN_LOCAL_DATE;
-}
-
-function isIntegerInRange(value: unknown, min: number, max: number): boolean {
-  return (
-    typeof value === 'number' &&
-    Number.isInteger(value) &&
-    value >= min &&
-    value <= max
-  );
 }
 
 /** A predicate, because without a JIT `z.object` takes most of a backup's time. */

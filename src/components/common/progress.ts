@@ -1,5 +1,5 @@
 import type { ViewProps } from 'react-native';
-import { clampNumber } from '../../domain/numbers';
+import { clampNumber, getWholePercentage } from '../../domain/numbers';
 
 /** Limits `fraction` to the range from 0 to 1. NaN, as from 0 / 0, gives 0. */
 export function clampFraction(fraction: number): number {
@@ -20,9 +20,6 @@ export function getProgressAccessibilityProps(
     'aria-label': label,
     'aria-valuemin': 0,
     'aria-valuemax': 100,
-    // Rounds down, so that 100 means complete. The epsilon keeps 0.29 from giving 28.
-    'aria-valuenow': Math.floor(
-      (clampFraction(fraction) + Number.EPSILON) * 100,
-    ),
+    'aria-valuenow': getWholePercentage(clampFraction(fraction)),
   };
 }
