@@ -34,6 +34,6 @@ test('Lock', async ({ app, page, screenshots }) => {
     () => (window.tallybell!.passcodeStorage.shouldFail = true),
   );
   await relaunchApp(page);
-  await app.waitForText('lock.readFailed.title');
+  await app.waitForText('app.errors.lockReadFailed.title');
   await screenshots.captureScreen('lock-read-error');
 });

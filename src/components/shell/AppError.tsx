@@ -7,7 +7,7 @@ import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';
 
 interface AppErrorProps {
-  error: 'readFailed' | 'newerFormat' | 'crashed';
+  error: 'readFailed' | 'newerFormat' | 'lockReadFailed' | 'crashed';
   onRetry: () => void;
 }
 

@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
-import { LockReadError } from '../../components/lock/LockReadError';
+import { AppError } from '../../components/shell/AppError';
 import { useStores } from '../../hooks/useStores';
 import type { LockStatus } from '../../stores/lockState';
 import { LockScreen } from './LockScreen';
@@ -40,7 +40,7 @@ export function LockOverlay({ status }: LockOverlayProps): ReactElement {
         <PasscodeFlow purpose="reset" onCancel={cancelPasscodeReset} />
       )}
       {status === 'readFailed' && (
-        <LockReadError onRetry={() => void loadLock()} />
+        <AppError error="lockReadFailed" onRetry={() => void loadLock()} />
       )}
     </View>
   );
